@@ -1,0 +1,46 @@
+import type { Highlight, HighlightKind } from '@/api/generated'
+
+export const HIGHLIGHT_KINDS: readonly HighlightKind[] = [
+  'price',
+  'moq',
+  'product',
+  'note',
+]
+
+const KEY_HIGHLIGHT_COUNT = 2
+
+export type AmountHighlight = Highlight & { amount: number }
+
+export function isAmountKind(kind: HighlightKind): boolean {
+  return kind === 'price' || kind === 'moq'
+}
+
+export function hasAmount(highlight: Highlight): highlight is AmountHighlight {
+  return isAmountKind(highlight.kind) && highlight.amount !== null
+}
+
+/** Orders by kind, as in `HIGHLIGHT_KINDS`, keeping the spoken order within a kind. */
+export function orderHighlights(highlights: readonly Highlight[]): Highlight[] {
+  return HIGHLIGHT_KINDS.flatMap((kind) =>
+    highlights.filter((highlight) => highlight.kind === kind)
+  )
+}
+
+/**
+ * Selects the two highlights of a list row: the first price and the first MOQ where they exist.
+ * An unverified amount takes precedence, so that the row shows that the recap needs a check.
+ */
+export function selectKeyHighlights(
+  highlights: readonly Highlight[]
+): Highlight[] {
+  const ordered = orderHighlights(highlights)
+  const byPriority = new Set([
+    ordered.find(({ amountVerified }) => !amountVerified),
+    ordered.find(({ kind }) => kind === 'price'),
+    ordered.find(({ kind }) => kind === 'moq'),
+    ...ordered,
+  ])
+  byPriority.delete(undefined)
+  const selected = [...byPriority].slice(0, KEY_HIGHLIGHT_COUNT)
+  return ordered.filter((highlight) => selected.includes(highlight))
+}

@@ -1,0 +1,37 @@
+import type { Recap } from '@/api/generated'
+import type { RecapFields } from '@/services/types'
+
+export const PROCESSING_STEPS = [
+  'uploading',
+  'transcribing',
+  'translating',
+  'extracting',
+] as const
+
+export type ProcessingStep = (typeof PROCESSING_STEPS)[number]
+export type TranscriptField = 'transcriptOriginal' | 'transcriptEnglish'
+
+/** Returns the running or failed step, or null for a recap that is queued or ready. */
+export function getCurrentStep(
+  recap: Pick<Recap, 'status' | 'failedStep'>
+): ProcessingStep | null {
+  const name = recap.status === 'failed' ? recap.failedStep : recap.status
+  return PROCESSING_STEPS.find((step) => step === name) ?? null
+}
+
+export function isEnglishRecap(recap: Pick<Recap, 'language'>): boolean {
+  return recap.language === 'en'
+}
+
+/** Tells whether saving `fields` re-runs a step whose output the user has edited. */
+export function replacesEditedText(
+  recap: Recap,
+  fields: Partial<RecapFields>
+): boolean {
+  if (fields.language !== undefined && fields.language !== recap.language) {
+    return recap.transcriptOriginalEdited || recap.transcriptEnglishEdited
+  }
+  return (
+    fields.transcriptOriginal !== undefined && recap.transcriptEnglishEdited
+  )
+}
