@@ -1,0 +1,2 @@
+export { createFakeDevice } from './fakeDevice'
+export type { FakeDevice } from './fakeDevice'
