@@ -1,0 +1,136 @@
+package extraction
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"boothnote.app/server/internal/amount"
+)
+
+const (
+	// contextLength is the number of bytes read on each side of an amount.
+	contextLength = 160
+	// maxQuoteLength is in bytes.
+	maxQuoteLength     = 160
+	maxSuffixWordCount = 6
+)
+
+var (
+	// A comma or full stop without a space after it is part of a number or a name.
+	clauseEndPattern = regexp.MustCompile(`[,.;:!?]+(?:\s+|$)|[\n()"“”]|\s[–—]\s`)
+	// suffixEndPattern matches the first word that is not part of an amount's currency and unit.
+	suffixEndPattern = regexp.MustCompile(`(?i)^(?:and|but|or|so|if|when|for|with|without|at|in|on|of|from|by|` +
+		`that|which|because|is|are|was|it|i|we|he|she|they|you|the|plus|including|depending|um|uh|er|to|up)$`)
+	wordPattern           = regexp.MustCompile(`\S+`)
+	currencyPrefixPattern = regexp.MustCompile(`([A-Z]{0,2}\p{Sc}|\b[A-Z]{3}|\bR[sMp]\.?) ?$`)
+	rangeStartPattern     = regexp.MustCompile(`^\s?(?:to|-|–)\s?\p{Sc}?\d`)
+	minimumPrefixPattern  = regexp.MustCompile(`(?i)\b(?:minimum|moq|at least)\b(?:\s+\S+){0,4}\s*$`)
+)
+
+// occurrence is an amount in a transcript, with the text around it.
+type occurrence struct {
+	before, text, after string
+	// currencyPrefix is the end of before: "US$". suffix is the start of after: " dollars per carat".
+	currencyPrefix, suffix string
+}
+
+func newOccurrence(transcript string, mention amount.Mention) occurrence {
+	start, end := max(0, mention.Start-contextLength), min(len(transcript), mention.End+contextLength)
+	found := occurrence{
+		before: transcript[start:mention.Start],
+		text:   transcript[mention.Start:mention.End],
+		after:  transcript[mention.End:end],
+	}
+	match := currencyPrefixPattern.FindStringSubmatch(found.before)
+	if match != nil && amount.IsCurrency(strings.TrimSuffix(match[1], ".")) {
+		found.currencyPrefix = match[0]
+	}
+	found.suffix = findSuffix(getFirstClause(found.after))
+	return found
+}
+
+// findSuffix returns the currency and unit at the start of clause, with the rest of a range.
+func findSuffix(clause string) string {
+	end := 0
+	for index, bounds := range wordPattern.FindAllStringIndex(clause, maxSuffixWordCount) {
+		word := clause[bounds[0]:bounds[1]]
+		isRangeConnector := index == 0 && rangeStartPattern.MatchString(clause)
+		if (suffixEndPattern.MatchString(word) && !isRangeConnector) || !utf8.ValidString(word) {
+			break
+		}
+		end = bounds[1]
+	}
+	return clause[:end]
+}
+
+func (o occurrence) hasCurrency() bool {
+	const maxWordDistance = 3
+	words := strings.Fields(o.text + " " + o.suffix)
+	words = words[:min(len(words), len(strings.Fields(o.text))+maxWordDistance)]
+	return o.currencyPrefix != "" || slices.ContainsFunc(words, func(word string) bool {
+		return amount.IsCurrency(word) || strings.HasPrefix(word, "cent") && len(word) <= len("cents")
+	})
+}
+
+// buildQuote returns "28 dollars per carat" for a price, or "at least 50 carats" for an MOQ.
+func (o occurrence) buildQuote(kind Kind) string {
+	prefix := o.currencyPrefix
+	if minimumPrefix := minimumPrefixPattern.FindString(getLastClause(o.before)); kind == KindMOQ && minimumPrefix != "" {
+		prefix = minimumPrefix
+	}
+	if prefix == "" && o.suffix == "" {
+		// A number alone could be marked anywhere in the transcript, so quote the words before it too.
+		const prefixWordCount = 3
+		clause := getLastClause(o.before)
+		if words := wordPattern.FindAllStringIndex(clause, -1); len(words) > 0 {
+			prefix = clause[words[max(0, len(words)-prefixWordCount)][0]:]
+		}
+	}
+	if quote := prefix + o.text + o.suffix; len(quote) <= maxQuoteLength && utf8.ValidString(quote) {
+		return quote
+	}
+	return string([]rune(o.text)[:min(utf8.RuneCountInString(o.text), maxQuoteLength)])
+}
+
+// findClause returns the clause of transcript with the most keywords of text, if it has at least half.
+func findClause(transcript, text string) *string {
+	keywords := splitKeywords(text)
+	var bestClause *string
+	bestCount := (len(keywords) - 1) / 2
+	for _, clause := range clauseEndPattern.Split(transcript, -1) {
+		clauseWords, count := splitKeywords(clause), 0
+		for _, keyword := range keywords {
+			if slices.Contains(clauseWords, keyword) {
+				count++
+			}
+		}
+		if count > bestCount && len(clause) <= maxQuoteLength {
+			bestClause, bestCount = new(strings.TrimSpace(clause)), count
+		}
+	}
+	return bestClause
+}
+
+func getFirstClause(text string) string {
+	return clauseEndPattern.Split(text, 2)[0]
+}
+
+func getLastClause(text string) string {
+	clauses := clauseEndPattern.Split(text, -1)
+	return clauses[len(clauses)-1]
+}
+
+// splitKeywords returns the words of text in the lower-case, singular form that units have.
+func splitKeywords(text string) []string {
+	var keywords []string
+	isSeparator := func(r rune) bool { return !unicode.IsLetter(r) }
+	for word := range strings.FieldsFuncSeq(strings.ToLower(text), isSeparator) {
+		if !suffixEndPattern.MatchString(word) {
+			keywords = append(keywords, singularizeUnit(word))
+		}
+	}
+	return keywords
+}
