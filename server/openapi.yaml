@@ -556,7 +556,9 @@ components:
         hasMore: { type: boolean }
         remainingRecapCount: { type: integer, description: Recaps on later pages. }
         serverTime: { type: string, format: date-time }
+    # The server decodes each change on its own, so a malformed one does not fail the push.
     RecapChange:
+      x-go-type: json.RawMessage
       type: object
       description: A new recap needs recordedAt, dayKey, durationSec and language.
       required: [id, updatedAt]
@@ -577,6 +579,7 @@ components:
         cardIds: { type: array, items: { type: string } }
         deleted: { type: boolean }
     HighlightChange:
+      x-go-type: json.RawMessage
       type: object
       description: A new highlight needs recapId, kind and text.
       required: [id, updatedAt]
@@ -592,6 +595,7 @@ components:
         unit: { type: [string, 'null'] }
         deleted: { type: boolean }
     ActionItemChange:
+      x-go-type: json.RawMessage
       type: object
       description: A new action item needs recapId and text.
       required: [id, updatedAt]
@@ -605,6 +609,7 @@ components:
         done: { type: boolean }
         deleted: { type: boolean }
     CardChange:
+      x-go-type: json.RawMessage
       type: object
       required: [id, updatedAt]
       properties:
@@ -620,6 +625,7 @@ components:
         savedToDevice: { type: boolean }
         deleted: { type: boolean }
     SettingsChange:
+      x-go-type: json.RawMessage
       type: object
       required: [updatedAt]
       properties:

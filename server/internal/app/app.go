@@ -1,0 +1,107 @@
+// Package app wires the server's parts together for the production entry, the dev entry and tests.
+package app
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"net/netip"
+	"time"
+
+	"github.com/riverqueue/river"
+	"golang.org/x/sync/errgroup"
+
+	"boothnote.app/server/internal/config"
+	"boothnote.app/server/internal/httpapi"
+	"boothnote.app/server/internal/mail"
+	"boothnote.app/server/internal/media"
+	"boothnote.app/server/internal/model"
+	"boothnote.app/server/internal/postgres"
+	"boothnote.app/server/internal/queue"
+)
+
+const (
+	readHeaderTimeout = 10 * time.Second
+	// connectionTimeout bounds a request to an unknown route; httpapi sets each operation's own.
+	connectionTimeout = 30 * time.Second
+	idleTimeout       = 2 * time.Minute
+	shutdownTimeout   = 8 * time.Second
+)
+
+// Options holds what differs between entry points. The caller opens and closes Database and Media.
+type Options struct {
+	Logger         *slog.Logger
+	Database       *postgres.Database
+	Media          *media.Store
+	Mailer         *mail.Sender
+	JWTSecret      []byte
+	BcryptCost     int
+	TrustedProxies []netip.Prefix
+	Processing     config.Processing
+	Transcriber    model.Transcriber
+	Translator     model.Translator
+	Extractor      model.Extractor
+	CardReader     model.CardReader
+}
+
+// App is one server process: the API, the job workers and the notification listener.
+type App struct {
+	// Handler serves the API. The dev entry wraps it before Run to add its own routes.
+	Handler http.Handler
+
+	logger *slog.Logger
+	jobs   *queue.Client
+}
+
+// New builds the services. Nothing runs until Run.
+func New(options Options) (*App, error) {
+	workers := river.NewWorkers()
+	jobs, err := queue.NewClient(options.Database.Pool, workers, options.Logger)
+	if err != nil {
+		return nil, fmt.Errorf("create job client: %w", err)
+	}
+	media.AddWorkers(workers, options.Media)
+
+	handlers := &httpapi.Handlers{
+		Logger:   options.Logger,
+		Database: options.Database,
+	}
+	return &App{Handler: httpapi.NewRouter(handlers), logger: options.Logger, jobs: jobs}, nil
+}
+
+// Run serves on listener until ctx is canceled, then finishes the requests and jobs in progress.
+func (a *App) Run(ctx context.Context, listener net.Listener) error {
+	group, ctx := errgroup.WithContext(ctx)
+	if err := a.jobs.Start(ctx); err != nil {
+		return fmt.Errorf("start job workers: %w", err)
+	}
+	server := &http.Server{
+		Handler:           a.Handler,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       connectionTimeout,
+		WriteTimeout:      connectionTimeout,
+		IdleTimeout:       idleTimeout,
+		ErrorLog:          slog.NewLogLogger(a.logger.Handler(), slog.LevelWarn),
+	}
+	group.Go(func() error {
+		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
+			return fmt.Errorf("serve HTTP: %w", err)
+		}
+		return nil
+	})
+	group.Go(func() error {
+		<-ctx.Done()
+		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+		defer cancel()
+		if err := server.Shutdown(shutdownCtx); err != nil {
+			a.logger.Warn("closing connections that outlasted the shutdown timeout", "error", err)
+		}
+		return server.Close()
+	})
+	err := group.Wait()
+	<-a.jobs.Stopped()
+	return err
+}

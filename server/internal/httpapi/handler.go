@@ -1,0 +1,41 @@
+// Package httpapi serves the operations of openapi.yaml. A handler converts its request, calls one
+// domain service and converts the result; it returns the service's error unchanged.
+package httpapi
+
+import (
+	"log/slog"
+	"net/http"
+
+	"boothnote.app/server/internal/api"
+	"boothnote.app/server/internal/apperror"
+	"boothnote.app/server/internal/identity"
+	"boothnote.app/server/internal/postgres"
+)
+
+// Handlers implements the generated server interface with the domain services.
+type Handlers struct {
+	api.StrictServerInterface // Temporary: stands in for handlers that are not written yet.
+
+	Logger   *slog.Logger
+	Database *postgres.Database
+	Verifier identity.Verifier
+}
+
+// NewRouter returns the handler for the whole API.
+func NewRouter(handlers *Handlers) http.Handler {
+	mux := http.NewServeMux()
+	mux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) {
+		handlers.writeError(w, r, apperror.New(apperror.NotFound, "The server has no such operation."))
+	})
+	strictHandler := api.NewStrictHandlerWithOptions(handlers, nil, api.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  handlers.writeRequestError,
+		ResponseErrorHandlerFunc: handlers.writeError,
+	})
+	api.HandlerWithOptions(strictHandler, api.StdHTTPServerOptions{
+		BaseRouter:       mux,
+		ErrorHandlerFunc: handlers.writeRequestError,
+		// The last entry runs first.
+		Middlewares: []api.MiddlewareFunc{handlers.authenticate, limitRequest, compressJSON},
+	})
+	return handlers.recoverPanic(mux)
+}

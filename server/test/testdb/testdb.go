@@ -1,0 +1,87 @@
+// Package testdb creates disposable databases for tests and benchmarks, on the PostgreSQL server
+// named by DATABASE_URL or on the local socket.
+package testdb
+
+import (
+	"cmp"
+	"context"
+	"crypto/rand"
+	"fmt"
+	"net/url"
+	"os"
+	"strings"
+	"testing"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/stretchr/testify/require"
+
+	"boothnote.app/server/internal/postgres"
+)
+
+// Parallel tests share PostgreSQL's default of 100 connections.
+const poolParameter = "pool_max_conns=4"
+
+// Database is an empty database with a unique name.
+type Database struct {
+	// URL is the database's address, valid for pgx and for the PostgreSQL command-line tools.
+	URL  string
+	name string
+}
+
+// Create creates an empty database. The caller drops it.
+func Create(ctx context.Context) (Database, error) {
+	address, err := url.Parse(getServerURL())
+	if err != nil {
+		return Database{}, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	name := "boothnote_test_" + strings.ToLower(rand.Text())
+	address.Path = "/" + name
+	return Database{URL: address.String(), name: name}, execute(ctx, "CREATE DATABASE "+name)
+}
+
+// Drop removes the database, ending any connection to it.
+func (d Database) Drop(ctx context.Context) error {
+	return execute(ctx, "DROP DATABASE "+d.name+" WITH (FORCE)")
+}
+
+// CreateForTest returns the URL of an empty database that is dropped when the test ends.
+func CreateForTest(t *testing.T) string {
+	t.Helper()
+	database, err := Create(t.Context())
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, database.Drop(context.Background())) })
+	return database.URL
+}
+
+// Open migrates the database at databaseURL and returns a small pool that closes when the test ends.
+func Open(t *testing.T, databaseURL string) *postgres.Database {
+	t.Helper()
+	separator := "?"
+	if strings.Contains(databaseURL, "?") {
+		separator = "&"
+	}
+	database, err := postgres.Open(t.Context(), databaseURL+separator+poolParameter)
+	require.NoError(t, err)
+	t.Cleanup(database.Pool.Close)
+	require.NoError(t, database.Migrate(t.Context()))
+	return database
+}
+
+func getServerURL() string {
+	return cmp.Or(os.Getenv("DATABASE_URL"), "postgres:///")
+}
+
+func execute(ctx context.Context, statement string) error {
+	connectionConfig, err := pgx.ParseConfig(getServerURL())
+	if err != nil {
+		return fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	connectionConfig.Database = "postgres"
+	connection, err := pgx.ConnectConfig(ctx, connectionConfig)
+	if err != nil {
+		return fmt.Errorf("cannot connect to PostgreSQL; start it or correct DATABASE_URL: %w", err)
+	}
+	defer connection.Close(ctx)
+	_, err = connection.Exec(ctx, statement)
+	return err
+}
