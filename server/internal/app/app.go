@@ -14,6 +14,7 @@ import (
 	"github.com/riverqueue/river"
 	"golang.org/x/sync/errgroup"
 
+	"boothnote.app/server/internal/account"
 	"boothnote.app/server/internal/config"
 	"boothnote.app/server/internal/httpapi"
 	"boothnote.app/server/internal/mail"
@@ -64,10 +65,24 @@ func New(options Options) (*App, error) {
 		return nil, fmt.Errorf("create job client: %w", err)
 	}
 	media.AddWorkers(workers, options.Media)
+	accounts, err := account.NewService(account.Options{
+		Database:   options.Database,
+		Jobs:       jobs,
+		Sender:     options.Mailer,
+		Secret:     options.JWTSecret,
+		BcryptCost: options.BcryptCost,
+	})
+	if err != nil {
+		return nil, err
+	}
+	accounts.AddWorkers(workers)
 
 	handlers := &httpapi.Handlers{
-		Logger:   options.Logger,
-		Database: options.Database,
+		Accounts:       accounts,
+		Verifier:       accounts,
+		TrustedProxies: options.TrustedProxies,
+		Logger:         options.Logger,
+		Database:       options.Database,
 	}
 	return &App{Handler: httpapi.NewRouter(handlers), logger: options.Logger, jobs: jobs}, nil
 }

@@ -5,7 +5,9 @@ package httpapi
 import (
 	"log/slog"
 	"net/http"
+	"net/netip"
 
+	"boothnote.app/server/internal/account"
 	"boothnote.app/server/internal/api"
 	"boothnote.app/server/internal/apperror"
 	"boothnote.app/server/internal/identity"
@@ -16,9 +18,11 @@ import (
 type Handlers struct {
 	api.StrictServerInterface // Temporary: stands in for handlers that are not written yet.
 
-	Logger   *slog.Logger
-	Database *postgres.Database
-	Verifier identity.Verifier
+	Logger         *slog.Logger
+	Database       *postgres.Database
+	Verifier       identity.Verifier
+	Accounts       *account.Service
+	TrustedProxies []netip.Prefix
 }
 
 // NewRouter returns the handler for the whole API.
@@ -35,7 +39,7 @@ func NewRouter(handlers *Handlers) http.Handler {
 		BaseRouter:       mux,
 		ErrorHandlerFunc: handlers.writeRequestError,
 		// The last entry runs first.
-		Middlewares: []api.MiddlewareFunc{handlers.authenticate, limitRequest, compressJSON},
+		Middlewares: []api.MiddlewareFunc{handlers.storeClientAddress, handlers.authenticate, limitRequest, compressJSON},
 	})
 	return handlers.recoverPanic(mux)
 }

@@ -72,7 +72,7 @@ SELECT pg_advisory_xact_lock(hashtextextended(encode(@subject_hash::bytea, 'hex'
 SELECT expires_at FROM rate_limit_events
 WHERE subject_hash = $1 AND action = $2 AND expires_at > now()
 ORDER BY expires_at DESC
-LIMIT 1 OFFSET @max_count::integer - 1;
+LIMIT 1 OFFSET sqlc.arg(max_count)::integer - 1;
 
 -- name: CreateRateLimitEvent :exec
 INSERT INTO rate_limit_events (subject_hash, action, expires_at) VALUES ($1, $2, $3);

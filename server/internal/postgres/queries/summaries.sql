@@ -10,7 +10,7 @@ RETURNING *;
 SELECT created_at FROM summaries
 WHERE user_id = $1 AND status <> 'failed' AND created_at > @created_after
 ORDER BY created_at DESC
-LIMIT 1 OFFSET @ordinal::integer - 1;
+LIMIT 1 OFFSET sqlc.arg(ordinal)::integer - 1;
 
 -- name: ClaimSummary :one
 UPDATE summaries SET claimed_at = now()
