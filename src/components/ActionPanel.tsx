@@ -1,0 +1,88 @@
+import type { PropsWithChildren, ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { createThemedStyles, radii, spacing } from '@/theme'
+
+import { Button } from './Button'
+import type { ButtonProps } from './Button'
+import { Icon } from './Icon'
+import type { IconName } from './Icon'
+import { useToastClearance } from './overlay/toast'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+import type { TouchableProps } from './Touchable'
+
+/** The bottom padding that lets scrolling content clear an `ActionPanel`. */
+export const ACTION_PANEL_CLEARANCE = 104
+
+/** Floats at the bottom of its parent, above the scrolling content. */
+export function ActionPanel({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles()
+  const handleLayout = useToastClearance()
+  return (
+    <View onLayout={handleLayout} style={styles.panel}>
+      {children}
+    </View>
+  )
+}
+
+export function PanelPrimaryButton(
+  props: Omit<ButtonProps, 'size' | 'style'>
+): ReactElement {
+  const styles = useStyles()
+  return <Button {...props} size="large" style={styles.primary} />
+}
+
+interface PanelSecondaryButtonProps extends Omit<TouchableProps, 'children'> {
+  label: string
+  icon: IconName
+  hasChevron?: boolean
+}
+
+export function PanelSecondaryButton({
+  label,
+  icon,
+  hasChevron,
+  style,
+  ...props
+}: PanelSecondaryButtonProps): ReactElement {
+  const styles = useStyles()
+  return (
+    <Touchable aria-label={label} {...props} style={[styles.secondary, style]}>
+      <Icon name={icon} tone="muted" />
+      <Text weight="semibold" numberOfLines={1} style={styles.secondaryLabel}>
+        {label}
+      </Text>
+      {hasChevron && <Icon name="chevron-down" size={16} tone="muted" />}
+    </Touchable>
+  )
+}
+
+const useStyles = createThemedStyles(({ colors, shadow }) => ({
+  panel: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: spacing.xxs,
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.panel,
+    borderColor: colors.border.default,
+    backgroundColor: colors.bg.raised,
+    boxShadow: shadow,
+  },
+  primary: { flex: 1 },
+  secondary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '45%',
+    minHeight: 56,
+    paddingHorizontal: 14,
+    borderRadius: radii.panel - spacing.md,
+    backgroundColor: colors.bg.muted,
+  },
+  secondaryLabel: { flexShrink: 1 },
+}))

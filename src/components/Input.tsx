@@ -1,0 +1,66 @@
+import { startTransition, useOptimistic } from 'react'
+import type { ComponentRef, ReactElement, Ref } from 'react'
+import { StyleSheet, TextInput } from 'react-native'
+import type { TextInputProps } from 'react-native'
+
+import { fontFamilies, typography, useTheme } from '@/theme'
+
+import { MAX_FONT_SCALE } from './Text'
+
+export type InputHandle = ComponentRef<typeof TextInput>
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<InputHandle>
+  value: string
+  onChangeText(text: string): void
+}
+
+/** A themed, borderless text input: the base of every field. */
+export function Input({
+  value,
+  onChangeText,
+  style,
+  ...props
+}: InputProps): ReactElement {
+  const { colors, isDark } = useTheme()
+  // In a sheet, `value` arrives one commit after the keystroke. Rendering the stale value would
+  // move the caret and cancel an input method's composition.
+  const [text, setOptimisticText] = useOptimistic(value)
+
+  function handleChangeText(nextText: string) {
+    startTransition(() => setOptimisticText(nextText))
+    onChangeText(nextText)
+  }
+
+  return (
+    <TextInput
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.fg.muted}
+      cursorColor={colors.accent.solid}
+      {...props}
+      value={text}
+      onChangeText={handleChangeText}
+      style={[
+        styles.input,
+        {
+          color: colors.fg.default,
+          fontFamily: text ? fontFamilies.medium : fontFamilies.regular,
+        },
+        style,
+      ]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minWidth: 0,
+    padding: 0,
+    fontSize: typography.body.fontSize,
+    letterSpacing: typography.body.letterSpacing,
+    // The surrounding field draws the focus state.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+})

@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native'
+import type { ReactElement, ReactNode } from 'react'
+import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useTheme } from '@/theme'
+
+import { useBottomInset } from './useBottomInset'
+
+interface ScreenProps {
+  background?: 'base' | 'grouped'
+  /** The edges that are padded by their safe area inset. */
+  edges?: readonly ('top' | 'bottom')[]
+  hasLightStatusBar?: boolean
+  children: ReactNode
+}
+
+/** The root of every screen. It shrinks above the keyboard, since an edge-to-edge window does not. */
+export function Screen({
+  background = 'base',
+  edges = ['top', 'bottom'],
+  hasLightStatusBar,
+  children,
+}: ScreenProps): ReactElement {
+  const { colors, isDark } = useTheme()
+  const insets = useSafeAreaInsets()
+  const bottomInset = useBottomInset()
+  const isFocused = useIsFocused()
+  const safeAreaPadding = {
+    paddingTop: edges.includes('top') ? insets.top : 0,
+    paddingBottom: edges.includes('bottom') ? bottomInset : 0,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  }
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.bg[background] }]}
+    >
+      {isFocused && (
+        <StatusBar
+          barStyle={
+            isDark || hasLightStatusBar ? 'light-content' : 'dark-content'
+          }
+        />
+      )}
+      <View style={[styles.fill, safeAreaPadding]}>{children}</View>
+    </KeyboardAvoidingView>
+  )
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } })

@@ -1,0 +1,37 @@
+import type { NavigatorScreenParams } from '@react-navigation/native'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+
+export type TabParamList = {
+  Home: undefined
+  Cards: undefined
+  Settings: undefined
+}
+
+export type RootStackParamList = {
+  SignIn: undefined
+  ResetPassword: { email: string }
+  Tabs: NavigatorScreenParams<TabParamList> | undefined
+  Capture: undefined
+  RecapDetail: { recapId: string; isJustRecorded?: boolean }
+  TranscriptEditor: {
+    recapId: string
+    field: 'transcriptOriginal' | 'transcriptEnglish'
+  }
+  Search: undefined
+  FollowUps: undefined
+  Summary: { dayKey: string }
+  CardScan: { recapId?: string; replacedCardId?: string } | undefined
+  CardReview: { cardId: string; isFirstReview?: boolean }
+}
+
+export type ScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>
+
+// Types `useNavigation()` everywhere, so features navigate without importing this layer.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,5 @@
+export { brandColors } from './colors'
+export type { Tone } from './colors'
+export * from './metrics'
+export * from './themes'
+export * from './typography'
