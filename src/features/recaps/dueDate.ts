@@ -1,5 +1,7 @@
 import { parse } from 'chrono-node/en'
-import { lightFormat, parseISO, setHours } from 'date-fns'
+import { parseISO, setHours } from 'date-fns'
+
+import { formatDayKey } from '@/i18n/formatters'
 
 const LEADING_WORDS =
   /^((due|by|before|on|until|till|no later than|the|early|first thing) )+/
@@ -25,10 +27,7 @@ export function resolveDueDayKey(
   const [result] = parse(phrase, reference, { forwardDate: true })
   if (result?.text !== phrase) return null
 
-  const dueDayKey = lightFormat(
-    (result.end ?? result.start).date(),
-    'yyyy-MM-dd'
-  )
+  const dueDayKey = formatDayKey((result.end ?? result.start).date())
   return dueDayKey >= recapDayKey ? dueDayKey : null
 }
 

@@ -1,4 +1,4 @@
-import type { Recap } from '@/api/generated'
+import type { Recap, RecapStatus } from '@/api/generated'
 import type { RecapFields } from '@/services/types'
 
 export const PROCESSING_STEPS = [
@@ -11,6 +11,14 @@ export const PROCESSING_STEPS = [
 export type ProcessingStep = (typeof PROCESSING_STEPS)[number]
 export type TranscriptField = 'transcriptOriginal' | 'transcriptEnglish'
 
+export type StatusPhase = 'queued' | 'running' | 'ready' | 'failed'
+
+export function getStatusPhase(status: RecapStatus): StatusPhase {
+  return status === 'queued' || status === 'ready' || status === 'failed'
+    ? status
+    : 'running'
+}
+
 /** Returns the running or failed step, or null for a recap that is queued or ready. */
 export function getCurrentStep(
   recap: Pick<Recap, 'status' | 'failedStep'>
@@ -21,6 +29,13 @@ export function getCurrentStep(
 
 export function isEnglishRecap(recap: Pick<Recap, 'language'>): boolean {
   return recap.language === 'en'
+}
+
+/** An English recap has one text: its original, of which the server keeps an English copy. */
+export function getEnglishField(
+  recap: Pick<Recap, 'language'>
+): TranscriptField {
+  return isEnglishRecap(recap) ? 'transcriptOriginal' : 'transcriptEnglish'
 }
 
 /** Tells whether saving `fields` re-runs a step whose output the user has edited. */

@@ -1,5 +1,7 @@
 import common from './common.json'
+import recaps from './recaps.json'
 
 export const en = {
   common,
+  recaps,
 }
