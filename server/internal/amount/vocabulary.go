@@ -43,9 +43,11 @@ var (
 	articleNouns     = newWordSet("dollar buck euro pound quid yuan rupee cent penny grand")
 	quantityPrefixes = newWordSet("moq qty min max x")
 	rangeConnectors  = newWordSet("to or through till - – — ~")
-	vagueQuantifiers = newWordSet("few several couple many of")
-	goldWords        = newWordSet("gold white yellow rose solid plated plating")
-	determiners      = newWordSet("the this that a an which no each every any another their our his her my")
+	// vagueScalePrefixes make a scale word an estimate or a unit: "a few hundred", "per dozen".
+	vagueScalePrefixes = newWordSet("a few several couple many of per")
+	demonstratives     = newWordSet("this that which no each every")
+	goldWords          = newWordSet("gold white yellow rose solid plated plating")
+	determiners        = newWordSet("the this that a an which no each every any some another their our his her my")
 	// functionWords cannot be what a number counts, so a number before one of them is complete.
 	functionWords = newWordSet(`a an the per each apiece for at in on of to from with without by if and or but
 		so is was are were it i we he she they that which costs cost goes comes has looks seems sells would will
