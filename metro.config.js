@@ -1,3 +1,8 @@
-const { getDefaultConfig } = require('@react-native/metro-config')
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config')
 
-module.exports = getDefaultConfig(__dirname)
+const { buildVariables } = require('./build.config')
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Cached modules contain the inlined values, so a changed value must miss the cache.
+  cacheVersion: buildVariables.map((name) => process.env[name]).join('|'),
+})
