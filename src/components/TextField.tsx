@@ -1,11 +1,13 @@
 import { useState } from 'react'
 import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { StyleProp, ViewStyle } from 'react-native'
 
 import { createThemedStyles, radii, spacing } from '@/theme'
 
 import { FieldMessage } from './FieldMessage'
+import { IconButton } from './IconButton'
 import { Input } from './Input'
 import type { InputProps } from './Input'
 import { Text } from './Text'
@@ -19,6 +21,8 @@ export interface TextFieldProps extends Omit<InputProps, 'style'> {
   hint?: string
   /** An `IconButton` inside the field. */
   trailing?: ReactNode
+  /** Shows a Clear button while the field has text. */
+  isClearable?: boolean
   style?: StyleProp<ViewStyle>
 }
 
@@ -27,11 +31,13 @@ export function TextField({
   error,
   hint,
   trailing,
+  isClearable,
   style,
   onFocus,
   onBlur,
   ...props
 }: TextFieldProps): ReactElement {
+  const { t } = useTranslation()
   const styles = useStyles()
   const [isFocused, setIsFocused] = useState(false)
   const [labelHeight, setLabelHeight] = useState(18)
@@ -77,7 +83,18 @@ export function TextField({
             style={[styles.input, { paddingTop: labelHeight + spacing.md }]}
           />
         </View>
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
+        <View style={styles.trailing}>
+          {isClearable && props.value !== '' && (
+            <IconButton
+              icon="circle-x"
+              iconSize={20}
+              tone="muted"
+              label={t('clear')}
+              onPress={() => props.onChangeText('')}
+            />
+          )}
+          {trailing}
+        </View>
       </View>
       <FieldMessage error={error} hint={hint} style={styles.message} />
     </View>

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native'
+import { useMutation } from '@tanstack/react-query'
+import { useFormik } from 'formik'
+import type { FormikErrors, FormikProps } from 'formik'
+import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
+
+import { resolveLanguage } from '@/features/languages/languages'
+import { useDevice, useSession } from '@/services/hooks'
+import type { Credentials } from '@/services/types'
+
+import { isValidEmail, normalizeEmail } from './email'
+import { validateNewPassword } from './password'
+
+export type SignInAction = 'signIn' | 'signUp' | 'requestReset'
+
+interface SignInValues extends Credentials {
+  action: SignInAction
+}
+
+interface SignInForm {
+  form: FormikProps<SignInValues>
+  pendingAction: SignInAction | null
+  failure: { action: SignInAction; error: Error } | null
+  /** Validates the fields that `action` needs, then runs it. */
+  submit(action: SignInAction): Promise<void>
+  /** Changes the form's action without running it, and clears its errors. */
+  selectAction(action: SignInAction): void
+}
+
+export function useSignInForm(initialEmail: string): SignInForm {
+  const { t } = useTranslation(['auth', 'common'])
+  const navigation = useNavigation()
+  const session = useSession()
+  const { locale, haptics } = useDevice()
+
+  async function runAction({ action, password, ...values }: SignInValues) {
+    const email = normalizeEmail(values.email)
+    switch (action) {
+      case 'signIn':
+        return session.signIn({ email, password })
+      case 'signUp':
+        return session.signUp(
+          { email, password },
+          resolveLanguage(locale.languageTags)
+        )
+      case 'requestReset':
+        await session.requestPasswordReset(email)
+        navigation.navigate('ResetPassword', { email })
+    }
+  }
+
+  function validate({ action, email, password }: SignInValues) {
+    const errors: FormikErrors<SignInValues> = {}
+    if (email.trim() === '')
+      errors.email = t(
+        action === 'requestReset' ? 'email.requiredForReset' : 'email.required'
+      )
+    else if (!isValidEmail(email))
+      errors.email = t('common:errors.invalid_email')
+
+    const passwordErrorCode =
+      action === 'signUp' && validateNewPassword(password)
+    if (passwordErrorCode)
+      errors.password = t(`common:errors.${passwordErrorCode}`)
+    else if (action === 'signIn' && password === '')
+      errors.password = t('password.required')
+    return errors
+  }
+
+  const request = useMutation({
+    mutationFn: runAction,
+    onError: () => haptics.trigger('warning'),
+  })
+  const form = useFormik<SignInValues>({
+    initialValues: { action: 'signIn', email: initialEmail, password: '' },
+    validate,
+    onSubmit: (values) => {
+      Keyboard.dismiss()
+      request.mutate(values)
+    },
+  })
+
+  return {
+    form,
+    pendingAction: request.isPending ? request.variables.action : null,
+    failure: request.isError
+      ? { action: request.variables.action, error: request.error }
+      : null,
+    async submit(action) {
+      if (request.isPending) return
+      await form.setFieldValue('action', action, false)
+      await form.submitForm()
+    },
+    selectAction(action) {
+      if (request.isPending) return
+      request.reset()
+      form.resetForm({ values: { ...form.values, action } })
+    },
+  }
+}

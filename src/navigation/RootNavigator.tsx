@@ -1,0 +1,29 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
+import type { ReactElement } from 'react'
+
+import { durationsMs } from '@/theme'
+
+import { SignedInEffects } from './SignedInEffects'
+import { TabNavigator } from './TabNavigator'
+import type { RootStackParamList } from './types'
+
+const Stack = createNativeStackNavigator<RootStackParamList>()
+
+// A push, not a native modal, which iOS would present above sheets, dialogs and toasts.
+export const SLIDE_UP: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  animationDuration: durationsMs.slide,
+  gestureEnabled: false,
+}
+
+export function RootNavigator(): ReactElement {
+  return (
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      </Stack.Navigator>
+      <SignedInEffects />
+    </>
+  )
+}

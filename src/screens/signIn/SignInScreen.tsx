@@ -1,0 +1,141 @@
+import { useRef } from 'react'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import {
+  Banner,
+  Button,
+  Footer,
+  Screen,
+  TextButton,
+  TextField,
+} from '@/components'
+import type { InputHandle } from '@/components'
+import { EMAIL_INPUT_PROPS } from '@/features/auth/emailInputProps'
+import { PasswordField } from '@/features/auth/PasswordField'
+import { useSignInForm } from '@/features/auth/useSignInForm'
+import { useFailureText } from '@/i18n'
+import { useSessionState } from '@/services/hooks'
+import { spacing } from '@/theme'
+
+import { SignInHeader } from './SignInHeader'
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation(['auth', 'common'])
+  const getFailureText = useFailureText()
+  const sessionState = useSessionState()
+  const expiredEmail =
+    sessionState.phase === 'signedOut' ? sessionState.expiredSessionEmail : null
+  const { form, pendingAction, failure, submit, selectAction } = useSignInForm(
+    expiredEmail ?? ''
+  )
+  const emailInput = useRef<InputHandle>(null)
+  const passwordInput = useRef<InputHandle>(null)
+
+  const { email, password, action } = form.values
+  const isSignUp = action === 'signUp'
+  const primaryAction = isSignUp ? 'signUp' : 'signIn'
+  const canRetry = failure?.action === primaryAction
+  const errors = form.submitCount > 0 ? form.errors : {}
+
+  function startSignUp() {
+    if (email !== '' && password !== '') return void submit('signUp')
+    selectAction('signUp')
+    const emptyInput = email === '' ? emailInput : passwordInput
+    emptyInput.current?.focus()
+  }
+
+  return (
+    <Screen edges={['bottom']} hasLightStatusBar>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <SignInHeader />
+        <View style={styles.form}>
+          {failure && (
+            <Banner
+              title={t(`failureTitles.${failure.action}`)}
+              message={getFailureText(failure.error)}
+            />
+          )}
+          {!failure && !isSignUp && expiredEmail !== null && (
+            <Banner
+              tone="accent"
+              icon="clock"
+              title={t('expired.title')}
+              message={t('expired.message')}
+            />
+          )}
+          <TextField
+            {...EMAIL_INPUT_PROPS}
+            ref={emailInput}
+            label={t('email.label')}
+            placeholder={t('email.placeholder')}
+            autoComplete="username"
+            returnKeyType="next"
+            submitBehavior="submit"
+            value={email}
+            error={errors.email}
+            onChangeText={form.handleChange('email')}
+            onSubmitEditing={() => passwordInput.current?.focus()}
+          />
+          <PasswordField
+            ref={passwordInput}
+            isNewPassword={isSignUp}
+            label={t('password.label')}
+            placeholder={t(
+              isSignUp ? 'password.newPlaceholder' : 'password.placeholder'
+            )}
+            returnKeyType="go"
+            value={password}
+            error={errors.password}
+            onChangeText={form.handleChange('password')}
+            onSubmitEditing={() => submit(primaryAction)}
+          />
+          {!isSignUp && (
+            <TextButton
+              label={t('forgotPassword')}
+              isLoading={pendingAction === 'requestReset'}
+              onPress={() => submit('requestReset')}
+              style={styles.forgotPassword}
+            />
+          )}
+        </View>
+        <Footer>
+          <Button
+            label={canRetry ? t('common:retry') : t(primaryAction)}
+            icon={canRetry ? 'rotate-cw' : undefined}
+            isLoading={pendingAction === primaryAction}
+            onPress={() => submit(primaryAction)}
+          />
+          {isSignUp ? (
+            <Button
+              variant="secondary"
+              label={t('haveAccount')}
+              onPress={() => selectAction('signIn')}
+            />
+          ) : (
+            <Button
+              variant="secondary"
+              label={t('signUp')}
+              onPress={startSignUp}
+            />
+          )}
+        </Footer>
+      </ScrollView>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  form: {
+    gap: spacing.lg,
+    paddingTop: spacing.xxxl,
+    paddingHorizontal: spacing.gutter,
+  },
+  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.sm },
+})
