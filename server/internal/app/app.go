@@ -15,13 +15,19 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"boothnote.app/server/internal/account"
+	"boothnote.app/server/internal/card"
+	"boothnote.app/server/internal/changeset"
 	"boothnote.app/server/internal/config"
 	"boothnote.app/server/internal/httpapi"
 	"boothnote.app/server/internal/mail"
 	"boothnote.app/server/internal/media"
 	"boothnote.app/server/internal/model"
+	"boothnote.app/server/internal/notification"
 	"boothnote.app/server/internal/postgres"
+	"boothnote.app/server/internal/processing"
 	"boothnote.app/server/internal/queue"
+	"boothnote.app/server/internal/runner"
+	"boothnote.app/server/internal/summary"
 )
 
 const (
@@ -55,6 +61,7 @@ type App struct {
 
 	logger *slog.Logger
 	jobs   *queue.Client
+	hub    *notification.Hub
 }
 
 // New builds the services. Nothing runs until Run.
@@ -76,15 +83,27 @@ func New(options Options) (*App, error) {
 		return nil, err
 	}
 	accounts.AddWorkers(workers)
+	summaries := summary.NewService(options.Database, jobs, options.Mailer, options.Logger)
+	summaries.AddWorkers(workers)
+	runs := runner.New(options.Database, jobs, workers, options.Processing.HeartbeatInterval, options.Logger)
+	recapModels := processing.Models{Transcriber: options.Transcriber, Translator: options.Translator, Extractor: options.Extractor}
+	recaps := processing.NewService(runs, options.Database, options.Media, recapModels, options.Processing)
+	hub := notification.NewHub(options.Database, accounts, options.Logger)
 
 	handlers := &httpapi.Handlers{
+		Changes:        changeset.NewService(options.Database, jobs, recaps.RerunAfterEdit),
+		Media:          media.NewService(options.Database, options.Media),
+		Notifications:  hub,
+		Summaries:      summaries,
+		Recaps:         recaps,
+		Cards:          card.NewService(runs, options.Database, options.Media, options.CardReader, options.Processing),
 		Accounts:       accounts,
 		Verifier:       accounts,
 		TrustedProxies: options.TrustedProxies,
 		Logger:         options.Logger,
 		Database:       options.Database,
 	}
-	return &App{Handler: httpapi.NewRouter(handlers), logger: options.Logger, jobs: jobs}, nil
+	return &App{Handler: httpapi.NewRouter(handlers), logger: options.Logger, jobs: jobs, hub: hub}, nil
 }
 
 // Run serves on listener until ctx is canceled, then finishes the requests and jobs in progress.
@@ -115,6 +134,10 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 			a.logger.Warn("closing connections that outlasted the shutdown timeout", "error", err)
 		}
 		return server.Close()
+	})
+	group.Go(func() error {
+		a.hub.Run(ctx)
+		return nil
 	})
 	err := group.Wait()
 	<-a.jobs.Stopped()

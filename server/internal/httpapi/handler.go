@@ -10,18 +10,28 @@ import (
 	"boothnote.app/server/internal/account"
 	"boothnote.app/server/internal/api"
 	"boothnote.app/server/internal/apperror"
+	"boothnote.app/server/internal/card"
+	"boothnote.app/server/internal/changeset"
 	"boothnote.app/server/internal/identity"
+	"boothnote.app/server/internal/media"
+	"boothnote.app/server/internal/notification"
 	"boothnote.app/server/internal/postgres"
+	"boothnote.app/server/internal/processing"
+	"boothnote.app/server/internal/summary"
 )
 
 // Handlers implements the generated server interface with the domain services.
 type Handlers struct {
-	api.StrictServerInterface // Temporary: stands in for handlers that are not written yet.
-
 	Logger         *slog.Logger
 	Database       *postgres.Database
 	Verifier       identity.Verifier
+	Changes        *changeset.Service
+	Media          *media.Service
+	Notifications  *notification.Hub
 	Accounts       *account.Service
+	Summaries      *summary.Service
+	Recaps         *processing.Service
+	Cards          *card.Service
 	TrustedProxies []netip.Prefix
 }
 
@@ -31,6 +41,7 @@ func NewRouter(handlers *Handlers) http.Handler {
 	mux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) {
 		handlers.writeError(w, r, apperror.New(apperror.NotFound, "The server has no such operation."))
 	})
+	mux.HandleFunc("GET /notifications", handlers.openNotifications)
 	strictHandler := api.NewStrictHandlerWithOptions(handlers, nil, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  handlers.writeRequestError,
 		ResponseErrorHandlerFunc: handlers.writeError,

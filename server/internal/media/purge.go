@@ -2,18 +2,18 @@ package media
 
 import (
 	"context"
-	"path"
 
 	"github.com/riverqueue/river"
 
 	"boothnote.app/server/internal/queue"
 )
 
-// PurgeArgs is the job that removes one stored file. Insert it in the transaction that deletes
+// PurgeArgs is the job that removes the file of one record. Insert it in the transaction that deletes
 // the record.
 type PurgeArgs struct {
-	UserID string `json:"userId"`
-	Key    string `json:"key"`
+	UserID    string `json:"userId"`
+	MediaKind Kind   `json:"mediaKind"`
+	RecordID  string `json:"recordId"`
 }
 
 // Kind implements river.JobArgs.
@@ -37,7 +37,7 @@ func (PurgeUserArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{Que
 // AddWorkers registers the purge jobs.
 func AddWorkers(workers *river.Workers, store *Store) {
 	river.AddWorker(workers, river.WorkFunc(func(_ context.Context, job *river.Job[PurgeArgs]) error {
-		return store.root.RemoveAll(path.Join(job.Args.UserID, job.Args.Key))
+		return store.removeRecordFiles(job.Args.UserID, job.Args.MediaKind, job.Args.RecordID)
 	}))
 	river.AddWorker(workers, river.WorkFunc(func(_ context.Context, job *river.Job[PurgeUserArgs]) error {
 		return store.root.RemoveAll(job.Args.UserID)
