@@ -15,6 +15,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"golang.org/x/crypto/bcrypt"
 
+	"boothnote.app/server/dev/fake"
 	"boothnote.app/server/dev/fake/smtpsink"
 	"boothnote.app/server/internal/app"
 	"boothnote.app/server/internal/config"
@@ -42,6 +43,7 @@ type Server struct {
 	MediaDirectory string
 	Database       *postgres.Database
 	SMTP           *smtpsink.Sink
+	Models         *fake.Models
 	// Stop shuts the server down gracefully. It also runs when the test ends.
 	Stop func()
 
@@ -68,13 +70,18 @@ func StartServerOn(t *testing.T, databaseURL, mediaDirectory string, options ...
 	mailer, err := mail.NewSender(sink.MailConfig())
 	require.NoError(t, err)
 
+	models := fake.NewModels(database.Pool)
 	appOptions := app.Options{
-		Logger:     slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
-		Database:   database,
-		Media:      store,
-		Mailer:     mailer,
-		JWTSecret:  []byte(JWTSecret),
-		BcryptCost: bcrypt.MinCost,
+		Logger:      slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Database:    database,
+		Media:       store,
+		Mailer:      mailer,
+		JWTSecret:   []byte(JWTSecret),
+		BcryptCost:  bcrypt.MinCost,
+		Transcriber: models,
+		Translator:  models,
+		Extractor:   models,
+		CardReader:  models,
 		Processing: config.Processing{
 			TranscriptionConcurrency: 4,
 			TranscriptionTimeout:     Timeout,
@@ -103,6 +110,7 @@ func StartServerOn(t *testing.T, databaseURL, mediaDirectory string, options ...
 		MediaDirectory: mediaDirectory,
 		Database:       database,
 		SMTP:           sink,
+		Models:         models,
 		Stop: sync.OnceFunc(func() {
 			httpClient.CloseIdleConnections()
 			cancel()
