@@ -47,7 +47,7 @@ var (
 	wordPattern = regexp.MustCompile(`^[\pL\pM]+(?:['’]\pL+)?`)
 	// codePattern matches B14, KP-60, FM.712, 7K22, 3F-112 and ordinals such as 15th.
 	codePattern = regexp.MustCompile(
-		`^(?:(?:([A-Za-z]+)|([A-Z]{1,3})[-.]|\d+[A-Z]{1,2}-?)\d(?:[-.]?[A-Za-z\d])*|\d+(?:st|nd|rd|th)\b)`)
+		`^(?:(?:([A-Za-z]+)|([A-Z]{1,3})[-.]|\d+[A-Z]{1,2}-?)\d(?:[-.]?[A-Za-z\d]){0,24}|\d+(?:st|nd|rd|th)\b)`)
 	// measurePattern matches the ranges and sizes that resemble a code: 5K-10K, 110V-240V, 4X6.
 	measurePattern = regexp.MustCompile(`^\d+(?:[A-Z]+-[\d.]+[A-Z]+|X[\d.X]+[A-Za-z]*)$`)
 )

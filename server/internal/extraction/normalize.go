@@ -6,10 +6,9 @@ import (
 	"unicode"
 
 	"golang.org/x/text/currency"
-)
 
-// maxTextLength is the API's limit on short text, in characters.
-const maxTextLength = 500
+	"boothnote.app/server/internal/validate"
+)
 
 // currencyCodesByName holds only the names and symbols that identify one currency. "Rupees", "pesos"
 // and "¥" do not. Unqualified dollars are US dollars by trade convention.
@@ -39,12 +38,12 @@ var pluralSuffixes = []struct{ plural, singular string }{
 
 var missingValueTexts = []string{"", "null", "none", "n/a", "unknown"}
 
-// normalizeText returns one line of at most maxTextLength characters, without control characters.
+// normalizeText returns one line of at most validate.MaxShortTextLength characters, without control characters.
 func normalizeText(text string) string {
 	words := strings.FieldsFunc(text, func(r rune) bool { return unicode.IsSpace(r) || unicode.IsControl(r) })
 	characters := []rune(strings.Join(words, " "))
-	if len(characters) > maxTextLength {
-		return string(characters[:maxTextLength-1]) + "…"
+	if len(characters) > validate.MaxShortTextLength {
+		return string(characters[:validate.MaxShortTextLength-1]) + "…"
 	}
 	return string(characters)
 }

@@ -32,6 +32,8 @@ var (
 
 // occurrence is an amount in a transcript, with the text around it.
 type occurrence struct {
+	transcript          string
+	mention             amount.Mention
 	before, text, after string
 	// currencyPrefix is the end of before: "US$". suffix is the start of after: " dollars per carat".
 	currencyPrefix, suffix string
@@ -40,9 +42,11 @@ type occurrence struct {
 func newOccurrence(transcript string, mention amount.Mention) occurrence {
 	start, end := max(0, mention.Start-contextLength), min(len(transcript), mention.End+contextLength)
 	found := occurrence{
-		before: transcript[start:mention.Start],
-		text:   transcript[mention.Start:mention.End],
-		after:  transcript[mention.End:end],
+		transcript: transcript,
+		mention:    mention,
+		before:     transcript[start:mention.Start],
+		text:       transcript[mention.Start:mention.End],
+		after:      transcript[mention.End:end],
 	}
 	match := currencyPrefixPattern.FindStringSubmatch(found.before)
 	if match != nil && amount.IsCurrency(strings.TrimSuffix(match[1], ".")) {
@@ -81,18 +85,21 @@ func (o occurrence) buildQuote(kind Kind) string {
 	if minimumPrefix := minimumPrefixPattern.FindString(getLastClause(o.before)); kind == KindMOQ && minimumPrefix != "" {
 		prefix = minimumPrefix
 	}
-	if prefix == "" && o.suffix == "" {
-		// A number alone could be marked anywhere in the transcript, so quote the words before it too.
-		const prefixWordCount = 3
-		clause := getLastClause(o.before)
-		if words := wordPattern.FindAllStringIndex(clause, -1); len(words) > 0 {
-			prefix = clause[words[max(0, len(words)-prefixWordCount)][0]:]
+	start, end := o.mention.Start-len(prefix), o.mention.End+len(o.suffix)
+	// The app marks a quote's first match, so add words until that is this occurrence. A number
+	// alone gets one for context.
+	for _, bounds := range slices.Backward(wordPattern.FindAllStringIndex(o.before, -1)) {
+		quote, wordStart := o.transcript[start:end], o.mention.Start-len(o.before)+bounds[0]
+		isSufficient := quote != o.text && strings.Index(o.transcript, quote) == start
+		if isSufficient || end-wordStart > maxQuoteLength {
+			break
 		}
+		start = min(start, wordStart)
 	}
-	if quote := prefix + o.text + o.suffix; len(quote) <= maxQuoteLength && utf8.ValidString(quote) {
+	if quote := o.transcript[start:end]; len(quote) <= maxQuoteLength && utf8.ValidString(quote) {
 		return quote
 	}
-	return string([]rune(o.text)[:min(utf8.RuneCountInString(o.text), maxQuoteLength)])
+	return o.text
 }
 
 // findClause returns the clause of transcript with the most keywords of text, if it has at least half.

@@ -19,7 +19,7 @@ var (
 	pricePattern   = regexp.MustCompile(`(?i)\b(?:price[sd]?|costs?|rate|quoted?|charges?|asking|per|each|apiece)\b`)
 )
 
-// The weights rank the occurrences of one amount. Only their order matters.
+// The weights rank the occurrences of one amount.
 const (
 	kindWeight     = 8
 	unitWeight     = 4
@@ -34,9 +34,7 @@ const (
 // if transcriptEnglish states its amount, and its quote is the phrase that does. Other highlights have
 // nothing to verify, and quote the clause that has most of their words, if there is one.
 func VerifyAmounts(highlights []Highlight, transcriptEnglish string) []Highlight {
-	mentions := slices.DeleteFunc(amount.FindMentions(transcriptEnglish), func(mention amount.Mention) bool {
-		return isIdentifier(transcriptEnglish, mention)
-	})
+	mentionsByValue := groupMentions(transcriptEnglish)
 	kindsByMention := map[amount.Mention]Kind{}
 	verified := slices.Clone(highlights)
 	for index := range verified {
@@ -47,10 +45,7 @@ func VerifyAmounts(highlights []Highlight, transcriptEnglish string) []Highlight
 		}
 		highlight.SourceQuote, highlight.AmountVerified = nil, false
 		bestScore, bestMention := math.Inf(-1), amount.Mention{}
-		for _, mention := range mentions {
-			if mention.Value != *highlight.Amount {
-				continue
-			}
+		for _, mention := range mentionsByValue[*highlight.Amount] {
 			candidate := newOccurrence(transcriptEnglish, mention)
 			score := scoreOccurrence(candidate, *highlight)
 			if kindsByMention[mention] == highlight.Kind {
@@ -64,6 +59,19 @@ func VerifyAmounts(highlights []Highlight, transcriptEnglish string) []Highlight
 		kindsByMention[bestMention] = highlight.Kind
 	}
 	return verified
+}
+
+// groupMentions returns the mentions that can be evidence. Limiting each value's count bounds the
+// ranking time for a transcript that repeats one number thousands of times.
+func groupMentions(transcript string) map[float64][]amount.Mention {
+	const maxOccurrenceCount = 20
+	mentionsByValue := map[float64][]amount.Mention{}
+	for _, mention := range amount.FindMentions(transcript) {
+		if len(mentionsByValue[mention.Value]) < maxOccurrenceCount && !isIdentifier(transcript, mention) {
+			mentionsByValue[mention.Value] = append(mentionsByValue[mention.Value], mention)
+		}
+	}
+	return mentionsByValue
 }
 
 func isIdentifier(transcript string, mention amount.Mention) bool {

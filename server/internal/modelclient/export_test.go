@@ -1,0 +1,8 @@
+package modelclient
+
+import "time"
+
+// SetMinRetryDelay shortens the backoff, whose default outlasts a test.
+func (c *client) SetMinRetryDelay(delay time.Duration) {
+	c.minRetryDelay = delay
+}
