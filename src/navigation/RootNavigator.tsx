@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
 
+import { RecordingProvider } from '@/features/recording/RecordingProvider'
+import { RecapCaptureScreen } from '@/screens/capture/RecapCaptureScreen'
 import { durationsMs } from '@/theme'
 
 import { SignedInEffects } from './SignedInEffects'
@@ -19,11 +21,16 @@ export const SLIDE_UP: NativeStackNavigationOptions = {
 
 export function RootNavigator(): ReactElement {
   return (
-    <>
+    <RecordingProvider>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen
+          name="Capture"
+          component={RecapCaptureScreen}
+          options={SLIDE_UP}
+        />
       </Stack.Navigator>
       <SignedInEffects />
-    </>
+    </RecordingProvider>
   )
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import type { ReactElement } from 'react'
 
+import { HomeScreen } from '@/screens/home/HomeScreen'
 import { SettingsScreen } from '@/screens/settings/SettingsScreen'
 
 import { TabBar } from './TabBar'
@@ -14,6 +15,7 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
+      <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   )

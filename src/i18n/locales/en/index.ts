@@ -1,11 +1,17 @@
 import auth from './auth.json'
 import common from './common.json'
+import home from './home.json'
+import languages from './languages.json'
 import recaps from './recaps.json'
+import recording from './recording.json'
 import settings from './settings.json'
 
 export const en = {
   auth,
   common,
+  home,
+  languages,
   recaps,
+  recording,
   settings,
 }

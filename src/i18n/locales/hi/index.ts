@@ -1,9 +1,15 @@
 import auth from './auth.json'
 import common from './common.json'
+import home from './home.json'
+import languages from './languages.json'
+import recording from './recording.json'
 import settings from './settings.json'
 
 export const hi = {
   auth,
   common,
+  home,
+  languages,
+  recording,
   settings,
 }
