@@ -16,23 +16,28 @@ func (s *Service) RerunAfterEdit(ctx context.Context, tx postgres.UserTx, before
 	isOriginalChanged := getText(after.TranscriptOriginal) != getText(before.TranscriptOriginal)
 	isEnglishChanged := getText(after.TranscriptEnglish) != getText(before.TranscriptEnglish)
 
-	// A step skips text that has its edited flag. The app asks before an edit that replaces such
-	// text, so the flag is cleared here, unless the same push wrote the text.
-	recap := after
 	var editedStep string
 	switch {
 	case after.Status == statusQueued:
 		return nil
 	case after.Language != before.Language:
 		editedStep = statusTranscribing
-		recap.TranscriptOriginalEdited, recap.TranscriptEnglishEdited = isOriginalChanged, isEnglishChanged
 	case isOriginalChanged:
 		editedStep = statusTranslating
-		recap.TranscriptEnglishEdited = isEnglishChanged
 	case isEnglishChanged:
 		editedStep = statusExtracting
 	default:
 		return nil
+	}
+
+	// A step skips text that has its edited flag. The app asks before an edit that replaces such
+	// text, so the flag is cleared here, unless the same push wrote the text.
+	recap := after
+	if editedStep == statusTranscribing && !isOriginalChanged {
+		recap.TranscriptOriginalEdited = false
+	}
+	if !isEnglishChanged {
+		recap.TranscriptEnglishEdited = false
 	}
 
 	firstStep := statusOrder[min(slices.Index(statusOrder, editedStep), slices.Index(statusOrder, getFirstUnfinishedStep(recap)))]
