@@ -1,0 +1,104 @@
+import { shallow } from 'zustand/vanilla/shallow'
+
+import type { PushOutcome } from '@/api/generated'
+
+import {
+  createEntry,
+  createItemTombstone,
+  isDeleted,
+  isDeletionPending,
+  isMediaEntry,
+} from '../database/entry'
+import type { Collection, Entry, Rows } from '../database/entry'
+import type { RecordTable } from '../database/recordTable'
+import type { FailureReason } from '../records'
+
+export interface PushResult {
+  outcome: PushOutcome
+  record?: Rows[Collection]
+  error?: FailureReason
+}
+
+// The server reformats times, so they never count as a difference.
+const TIME_FIELDS = ['updatedAt', 'recordedAt', 'createdAt']
+
+const UNEXPLAINED_REJECTION = {
+  code: 'invalid_request',
+  message: 'This change could not be saved.',
+}
+
+/** Returns the fields of `fields` whose value differs in `reference`. */
+function findDifferences(
+  fields: object,
+  reference: object
+): [string, unknown][] {
+  const referenceValues = new Map(Object.entries(reference))
+  return Object.entries(fields).filter(
+    ([name, value]) => !shallow(value, referenceValues.get(name))
+  )
+}
+
+/** Puts the server's row under the pending change. Returns `entry` itself if nothing changes. */
+export function mergeRow(entry: Entry, row: Rows[Collection]): Entry {
+  const storedEntry = createEntry(entry.collection, entry.id, row)
+  // Deleting a recap or card is final, so its change and upload are dropped.
+  if (isMediaEntry(storedEntry) && storedEntry.row.deleted) return storedEntry
+
+  const isUnchanged = findDifferences(row, entry.row).length === 0
+  if (isUnchanged && !entry.isNew) return entry
+  return { ...entry, row, isNew: undefined }
+}
+
+/** Applies the server's answer to the change that `sentEntry` held when it was pushed. */
+export function mergePushResult(
+  currentEntry: Entry,
+  sentEntry: Entry,
+  { outcome, record, error }: PushResult
+): Entry {
+  const entry = record ? mergeRow(currentEntry, record) : currentEntry
+  if (!entry.change || !sentEntry.change) return entry
+
+  const { updatedAt } = entry.change
+  if (updatedAt !== sentEntry.change.updatedAt) {
+    if (outcome !== 'applied') return entry
+    // The user edited during the request. Sending the applied fields again could overwrite a
+    // later value from a worker or another phone.
+    const unsentFields = findDifferences(entry.change, sentEntry.change)
+    return {
+      ...entry,
+      change: { ...Object.fromEntries(unsentFields), updatedAt },
+    }
+  }
+
+  if (outcome === 'rejected') {
+    const { code, message } = error ?? UNEXPLAINED_REJECTION
+    return { ...entry, rejection: { code, message } }
+  }
+  const row = record ?? ({ ...entry.row, ...entry.change } as Rows[Collection])
+  return {
+    ...createEntry(entry.collection, entry.id, row),
+    upload: entry.upload,
+  }
+}
+
+/** Tells whether the pending edit of `entry` lost to a different one. */
+export function isEditLost(entry: Entry, result: PushResult): boolean {
+  if (result.outcome !== 'superseded' || !result.record) return false
+  if (!entry.change || isDeletionPending(entry)) return false
+  return findDifferences(entry.change, result.record).some(
+    ([name]) => !TIME_FIELDS.includes(name)
+  )
+}
+
+/** Precedes `entries` with tombstones for the items of each deleted recap among them. */
+export function addItemTombstones(
+  table: RecordTable,
+  entries: Entry[]
+): Entry[] {
+  const tombstones = entries
+    .filter((entry) => entry.collection === 'recaps' && isDeleted(entry))
+    .flatMap(({ id }) => table.getItems(id))
+    .filter((item) => item.change || !item.row.deleted)
+    .map(createItemTombstone)
+  return [...tombstones, ...entries]
+}
