@@ -16,6 +16,7 @@ const (
 	Recaps      = "recaps"
 	Cards       = "cards"
 	Mail        = "mail"
+	Summaries   = "summaries"
 	Maintenance = river.QueueDefault
 )
 
@@ -23,6 +24,7 @@ const (
 	// Recap and card jobs mostly wait for a model; config.Processing limits the model calls.
 	recapWorkerCount       = 100
 	cardWorkerCount        = 20
+	summaryWorkerCount     = 4
 	mailWorkerCount        = 2
 	maintenanceWorkerCount = 2
 	// River's defaults (100 ms and 1 s) delay a job inserted soon after another by up to a second.
@@ -46,6 +48,7 @@ func NewClient(pool *pgxpool.Pool, workers *river.Workers, logger *slog.Logger) 
 		Queues: map[string]river.QueueConfig{
 			Recaps:      {MaxWorkers: recapWorkerCount},
 			Cards:       {MaxWorkers: cardWorkerCount},
+			Summaries:   {MaxWorkers: summaryWorkerCount},
 			Mail:        {MaxWorkers: mailWorkerCount},
 			Maintenance: {MaxWorkers: maintenanceWorkerCount},
 		},
