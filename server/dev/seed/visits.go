@@ -107,7 +107,7 @@ func buildWaveform(clipCount int) []int {
 	return waveform
 }
 
-// tickOldActionItems completes the follow-ups of the earlier show, except each recap's second one.
+// tickOldActionItems completes the first action item of each recap from the earlier show.
 func tickOldActionItems(ctx context.Context, phone *client, now time.Time) error {
 	var page api.ChangePage
 	if err := phone.send(ctx, http.MethodGet, "/sync", nil, &page); err != nil {

@@ -102,7 +102,24 @@ func matchItems(extracted []itemKey, stored []itemState) []int {
 	claimMatches(func(key itemKey, item itemState) bool {
 		return key.hash == item.extractionHash && key.text == item.current.text
 	})
-	claimMatches(func(key itemKey, item itemState) bool { return key.hash == item.extractionHash })
+	// Reworded items are paired in order. If there are too few of them, the user's items come first.
+	hasSurplus := func(hash string) bool {
+		surplus := 0
+		for index, key := range extracted {
+			if key.hash == hash && matches[index] == noMatch {
+				surplus++
+			}
+		}
+		for index, item := range stored {
+			if item.extractionHash == hash && item.isUserTouched && !isClaimed[index] {
+				surplus--
+			}
+		}
+		return surplus > 0
+	}
+	claimMatches(func(key itemKey, item itemState) bool {
+		return key.hash == item.extractionHash && (item.isUserTouched || hasSurplus(key.hash))
+	})
 
 	// The model may also arrive at an item that the user has added or corrected.
 	for extractedIndex, key := range extracted {
