@@ -13,7 +13,7 @@ import type { RootStackParamList } from './types'
 const Stack = createNativeStackNavigator<RootStackParamList>()
 
 // A push, not a native modal, which iOS would present above sheets, dialogs and toasts.
-export const SLIDE_UP: NativeStackNavigationOptions = {
+const SLIDE_UP: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   animationDuration: durationsMs.slide,
   gestureEnabled: false,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
 import { useFormik } from 'formik'
 import type { FormikErrors, FormikProps } from 'formik'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 
@@ -12,20 +13,22 @@ import type { Credentials } from '@/services/types'
 import { isValidEmail, normalizeEmail } from './email'
 import { validateNewPassword } from './password'
 
-export type SignInAction = 'signIn' | 'signUp' | 'requestReset'
+type SignInMode = 'signIn' | 'signUp'
+type SignInAction = SignInMode | 'requestReset'
 
-interface SignInValues extends Credentials {
+interface SignInRequest extends Credentials {
   action: SignInAction
 }
 
 interface SignInForm {
-  form: FormikProps<SignInValues>
+  form: FormikProps<Credentials>
+  mode: SignInMode
   pendingAction: SignInAction | null
   failure: { action: SignInAction; error: Error } | null
   /** Validates the fields that `action` needs, then runs it. */
   submit(action: SignInAction): Promise<void>
-  /** Changes the form's action without running it, and clears its errors. */
-  selectAction(action: SignInAction): void
+  /** Keeps the typed text and clears the errors. */
+  selectMode(mode: SignInMode): void
 }
 
 export function useSignInForm(initialEmail: string): SignInForm {
@@ -33,8 +36,11 @@ export function useSignInForm(initialEmail: string): SignInForm {
   const navigation = useNavigation()
   const session = useSession()
   const { locale, haptics } = useDevice()
+  const [mode, setMode] = useState<SignInMode>('signIn')
+  // A ref, because `submitForm` validates before a state change would be rendered.
+  const submittedAction = useRef<SignInAction>(mode)
 
-  async function runAction({ action, password, ...values }: SignInValues) {
+  async function runAction({ action, password, ...values }: SignInRequest) {
     const email = normalizeEmail(values.email)
     switch (action) {
       case 'signIn':
@@ -50,8 +56,9 @@ export function useSignInForm(initialEmail: string): SignInForm {
     }
   }
 
-  function validate({ action, email, password }: SignInValues) {
-    const errors: FormikErrors<SignInValues> = {}
+  function validate({ email, password }: Credentials) {
+    const action = submittedAction.current
+    const errors: FormikErrors<Credentials> = {}
     if (email.trim() === '')
       errors.email = t(
         action === 'requestReset' ? 'email.requiredForReset' : 'email.required'
@@ -72,30 +79,33 @@ export function useSignInForm(initialEmail: string): SignInForm {
     mutationFn: runAction,
     onError: () => haptics.trigger('warning'),
   })
-  const form = useFormik<SignInValues>({
-    initialValues: { action: 'signIn', email: initialEmail, password: '' },
+  const form = useFormik<Credentials>({
+    initialValues: { email: initialEmail, password: '' },
     validate,
     onSubmit: (values) => {
       Keyboard.dismiss()
-      request.mutate(values)
+      request.mutate({ ...values, action: submittedAction.current })
     },
   })
 
   return {
     form,
+    mode,
     pendingAction: request.isPending ? request.variables.action : null,
     failure: request.isError
       ? { action: request.variables.action, error: request.error }
       : null,
     async submit(action) {
       if (request.isPending) return
-      await form.setFieldValue('action', action, false)
+      if (action !== 'requestReset') setMode(action)
+      submittedAction.current = action
       await form.submitForm()
     },
-    selectAction(action) {
+    selectMode(nextMode) {
       if (request.isPending) return
       request.reset()
-      form.resetForm({ values: { ...form.values, action } })
+      form.resetForm({ values: form.values })
+      setMode(nextMode)
     },
   }
 }

@@ -27,21 +27,19 @@ export function SignInScreen(): ReactElement {
   const sessionState = useSessionState()
   const expiredEmail =
     sessionState.phase === 'signedOut' ? sessionState.expiredSessionEmail : null
-  const { form, pendingAction, failure, submit, selectAction } = useSignInForm(
-    expiredEmail ?? ''
-  )
+  const { form, mode, pendingAction, failure, submit, selectMode } =
+    useSignInForm(expiredEmail ?? '')
   const emailInput = useRef<InputHandle>(null)
   const passwordInput = useRef<InputHandle>(null)
 
-  const { email, password, action } = form.values
-  const isSignUp = action === 'signUp'
-  const primaryAction = isSignUp ? 'signUp' : 'signIn'
-  const canRetry = failure?.action === primaryAction
+  const { email, password } = form.values
+  const isSignUp = mode === 'signUp'
+  const canRetry = failure?.action === mode
   const errors = form.submitCount > 0 ? form.errors : {}
 
   function startSignUp() {
     if (email !== '' && password !== '') return void submit('signUp')
-    selectAction('signUp')
+    selectMode('signUp')
     const emptyInput = email === '' ? emailInput : passwordInput
     emptyInput.current?.focus()
   }
@@ -93,7 +91,7 @@ export function SignInScreen(): ReactElement {
             value={password}
             error={errors.password}
             onChangeText={form.handleChange('password')}
-            onSubmitEditing={() => submit(primaryAction)}
+            onSubmitEditing={() => submit(mode)}
           />
           {!isSignUp && (
             <TextButton
@@ -106,16 +104,16 @@ export function SignInScreen(): ReactElement {
         </View>
         <Footer>
           <Button
-            label={canRetry ? t('common:retry') : t(primaryAction)}
+            label={canRetry ? t('common:retry') : t(mode)}
             icon={canRetry ? 'rotate-cw' : undefined}
-            isLoading={pendingAction === primaryAction}
-            onPress={() => submit(primaryAction)}
+            isLoading={pendingAction === mode}
+            onPress={() => submit(mode)}
           />
           {isSignUp ? (
             <Button
               variant="secondary"
               label={t('haveAccount')}
-              onPress={() => selectAction('signIn')}
+              onPress={() => selectMode('signIn')}
             />
           ) : (
             <Button

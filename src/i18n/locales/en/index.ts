@@ -2,6 +2,7 @@ import auth from './auth.json'
 import common from './common.json'
 import home from './home.json'
 import languages from './languages.json'
+import recapDetail from './recapDetail.json'
 import recaps from './recaps.json'
 import recording from './recording.json'
 import settings from './settings.json'
@@ -9,6 +10,7 @@ import settings from './settings.json'
 export const en = {
   auth,
   common,
+  recapDetail,
   home,
   languages,
   recaps,
