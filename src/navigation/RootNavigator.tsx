@@ -4,6 +4,8 @@ import type { ReactElement } from 'react'
 
 import { RecordingProvider } from '@/features/recording/RecordingProvider'
 import { RecapCaptureScreen } from '@/screens/capture/RecapCaptureScreen'
+import { RecapDetailScreen } from '@/screens/recapDetail/RecapDetailScreen'
+import { TranscriptEditorScreen } from '@/screens/transcriptEditor/TranscriptEditorScreen'
 import { durationsMs } from '@/theme'
 
 import { SignedInEffects } from './SignedInEffects'
@@ -27,6 +29,12 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen
           name="Capture"
           component={RecapCaptureScreen}
+          options={SLIDE_UP}
+        />
+        <Stack.Screen name="RecapDetail" component={RecapDetailScreen} />
+        <Stack.Screen
+          name="TranscriptEditor"
+          component={TranscriptEditorScreen}
           options={SLIDE_UP}
         />
       </Stack.Navigator>

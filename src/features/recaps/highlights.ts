@@ -9,6 +9,10 @@ export const HIGHLIGHT_KINDS: readonly HighlightKind[] = [
 
 const KEY_HIGHLIGHT_COUNT = 2
 
+/** The start of an MOQ's text that only restates its amount, as in "MOQ 500 kg per colour". */
+const RESTATED_MOQ =
+  /^(moq|minimum order( quantity| value)?)\b:?\s*((\p{Sc}|[a-z]{3} )?\d[\d.,]*( (?!per\b|of\b|for\b)[a-z]+)?)?[,:]?\s*/iu
+
 export type AmountHighlight = Highlight & { amount: number }
 
 export function isAmountKind(kind: HighlightKind): boolean {
@@ -17,6 +21,11 @@ export function isAmountKind(kind: HighlightKind): boolean {
 
 export function hasAmount(highlight: Highlight): highlight is AmountHighlight {
   return isAmountKind(highlight.kind) && highlight.amount !== null
+}
+
+/** Returns what an amount is for, such as "Ceylon sapphire" or "per colour"; it can be empty. */
+export function getAmountSubject({ kind, text }: AmountHighlight): string {
+  return kind === 'moq' ? text.replace(RESTATED_MOQ, '') : text
 }
 
 /** Orders by kind, as in `HIGHLIGHT_KINDS`, keeping the spoken order within a kind. */

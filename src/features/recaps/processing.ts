@@ -1,4 +1,5 @@
 import type { Recap, RecapStatus } from '@/api/generated'
+import type { RecapView } from '@/services/records'
 import type { RecapFields } from '@/services/types'
 
 export const PROCESSING_STEPS = [
@@ -27,6 +28,25 @@ export function getCurrentStep(
   return PROCESSING_STEPS.find((step) => step === name) ?? null
 }
 
+/**
+ * Tells whether highlights and action items can be shown and edited. They stay during a re-run,
+ * and after a failed extraction the user can add them to the English text by hand.
+ */
+export function hasResults(recap: RecapView): boolean {
+  return (
+    recap.status === 'ready' ||
+    recap.highlights.length + recap.actionItems.length > 0 ||
+    (recap.status === 'failed' && recap.transcriptEnglish !== null)
+  )
+}
+
+export function isAwaitingUpload(recap: Recap): boolean {
+  return (
+    recap.audioRemoteKey === null &&
+    (recap.status === 'queued' || recap.status === 'uploading')
+  )
+}
+
 export function isEnglishRecap(recap: Pick<Recap, 'language'>): boolean {
   return recap.language === 'en'
 }
@@ -36,6 +56,13 @@ export function getEnglishField(
   recap: Pick<Recap, 'language'>
 ): TranscriptField {
   return isEnglishRecap(recap) ? 'transcriptOriginal' : 'transcriptEnglish'
+}
+
+export function getTranscriptLanguage(
+  recap: Pick<Recap, 'language'>,
+  field: TranscriptField
+): string {
+  return field === 'transcriptEnglish' ? 'en' : recap.language
 }
 
 /** Tells whether saving `fields` re-runs a step whose output the user has edited. */

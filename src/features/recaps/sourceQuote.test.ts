@@ -1,40 +1,40 @@
 import { describe, expect, it } from 'vitest'
 
-import { findSourcePhrase, trimToSentence } from './sourceQuote'
+import { extractSentence, findSourceRange } from './sourceQuote'
 
-describe('findSourcePhrase', () => {
+describe('findSourceRange', () => {
   it('skips a match inside a longer number', () => {
-    const actual = findSourcePhrase('Ruby is 28 dollars, glass 8 dollars.', {
+    const actual = findSourceRange('Ruby is 28 dollars, glass 8 dollars.', {
       sourceQuote: '8 dollars',
       text: 'Glass',
       amount: 8,
     })
 
-    expect(actual?.before).toBe('Ruby is 28 dollars, glass ')
+    expect(actual).toEqual({ start: 26, end: 35 })
   })
 
   it('treats the quote as literal text', () => {
-    const actual = findSourcePhrase('It is $2.50 (FOB).', {
+    const actual = findSourceRange('It is $2.50 (FOB).', {
       sourceQuote: '$2.50 (FOB)',
       text: 'Valve',
       amount: 2.5,
     })
 
-    expect(actual?.phrase).toBe('$2.50 (FOB)')
+    expect(actual).toEqual({ start: 6, end: 17 })
   })
 
   it('finds a product by its text in any case', () => {
-    const actual = findSourcePhrase('They have heated ruby.', {
+    const actual = findSourceRange('They have heated ruby.', {
       sourceQuote: null,
       text: 'Heated ruby',
       amount: null,
     })
 
-    expect(actual?.phrase).toBe('heated ruby')
+    expect(actual).toEqual({ start: 10, end: 21 })
   })
 
   it('finds nothing for an amount without a quote', () => {
-    const actual = findSourcePhrase('They have spinel.', {
+    const actual = findSourceRange('They have spinel.', {
       sourceQuote: null,
       text: 'Spinel',
       amount: 18,
@@ -44,28 +44,25 @@ describe('findSourcePhrase', () => {
   })
 })
 
-describe('trimToSentence', () => {
-  it('keeps only the sentence of the phrase', () => {
-    const actual = trimToSentence({
-      before: 'Good color. A 1.5 carat stone is ',
-      phrase: '24 dollars',
-      after: ' per carat. Delivery is slow.',
-    })
+describe('extractSentence', () => {
+  it('keeps only the sentence of the range', () => {
+    const actual = extractSentence(
+      'Good color. A 1.5 carat stone is 24 dollars each. Delivery is slow.',
+      { start: 33, end: 43 }
+    )
 
     expect(actual).toEqual({
-      before: 'A 1.5 carat stone is ',
-      phrase: '24 dollars',
-      after: ' per carat.',
+      text: 'A 1.5 carat stone is 24 dollars each.',
+      range: { start: 21, end: 31 },
     })
   })
 
   it('cuts a long sentence between words', () => {
-    const actual = trimToSentence({
-      before: 'sapphire '.repeat(30),
-      phrase: '24 dollars',
-      after: '',
+    const actual = extractSentence(`${'sapphire '.repeat(30)}24 dollars`, {
+      start: 270,
+      end: 280,
     })
 
-    expect(actual.before).toBe(`…${'sapphire '.repeat(8)}`)
+    expect(actual.text).toBe(`…${'sapphire '.repeat(8)}24 dollars`)
   })
 })

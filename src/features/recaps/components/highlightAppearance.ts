@@ -10,6 +10,13 @@ export const KIND_ICONS: Record<HighlightKind, IconName> = {
   note: 'info',
 }
 
+export function getHighlightIcon({
+  kind,
+  amountVerified,
+}: Highlight): IconName {
+  return amountVerified ? KIND_ICONS[kind] : 'triangle-alert'
+}
+
 interface HighlightAppearance {
   icon: IconName
   tone: Tone
@@ -23,11 +30,12 @@ interface HighlightAppearance {
 }
 
 export function useHighlightAppearance(
-  { kind, amountVerified }: Highlight,
+  highlight: Highlight,
   isSelected: boolean
 ): HighlightAppearance {
   const { colors } = useTheme()
-  const icon = amountVerified ? KIND_ICONS[kind] : 'triangle-alert'
+  const { kind, amountVerified } = highlight
+  const icon = getHighlightIcon(highlight)
   const createTinted = (tone: Tone, backgroundColor: string) => ({
     icon,
     tone,

@@ -1,0 +1,150 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { ACTION_PANEL_CLEARANCE, Banner, Divider } from '@/components'
+import {
+  PLAYBACK_BAR_HEIGHT,
+  PlaybackBar,
+} from '@/features/recaps/components/PlaybackBar'
+import {
+  getEnglishField,
+  hasResults,
+  isEnglishRecap,
+} from '@/features/recaps/processing'
+import { usePlayback } from '@/features/recaps/usePlayback'
+import { useFailureText } from '@/i18n'
+import type { RecapView } from '@/services/records'
+import { spacing } from '@/theme'
+
+import { ActionItemsSection } from './components/ActionItemsSection'
+import { DockedPlaybackBar } from './components/DockedPlaybackBar'
+import { FailureActions } from './components/FailureActions'
+import { HighlightsSection } from './components/HighlightsSection'
+import { NextBoothPanel } from './components/NextBoothPanel'
+import { PartialResults, UploadPlaceholder } from './components/PartialResults'
+import { PinnedHighlights } from './components/PinnedHighlights'
+import { ProcessingStatus } from './components/ProcessingStatus'
+import { RecapHeader } from './components/RecapHeader'
+import { RecapNavBar } from './components/RecapNavBar'
+import { TranscriptSection } from './components/TranscriptSection'
+import { useDetailScroll } from './hooks/useDetailScroll'
+import { useHighlightSelection } from './hooks/useHighlightSelection'
+import { useStatusFeedback } from './hooks/useStatusFeedback'
+import { HighlightSheet } from './sheets/HighlightSheet'
+
+interface RecapDetailProps {
+  recap: RecapView
+  isJustRecorded: boolean
+}
+
+export function RecapDetail({
+  recap,
+  isJustRecorded,
+}: RecapDetailProps): ReactElement {
+  const { t } = useTranslation('recapDetail')
+  const getFailureText = useFailureText()
+  const playback = usePlayback(recap.id)
+  const selection = useHighlightSelection(recap)
+  const { scrollViewRef, contentRef, ...scroll } = useDetailScroll()
+  useStatusFeedback(recap)
+  const isShowingResults = hasResults(recap)
+  const hasPanel = isJustRecorded && recap.status !== 'failed'
+  const dockOffset = hasPanel ? ACTION_PANEL_CLEARANCE - spacing.xl : spacing.xs
+
+  return (
+    <>
+      <RecapNavBar recap={recap} isTitleVisible={scroll.isPastTitle} />
+      <View style={styles.fill}>
+        <ScrollView
+          ref={scrollViewRef}
+          testID="recap-detail-scroll"
+          scrollEventThrottle={16}
+          onScroll={scroll.handleScroll}
+          contentContainerStyle={styles.grow}
+        >
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[
+              styles.content,
+              { paddingBottom: dockOffset + PLAYBACK_BAR_HEIGHT + spacing.xl },
+            ]}
+          >
+            <View
+              onLayout={scroll.handleHighlightsLayout}
+              style={styles.sections}
+            >
+              <View onLayout={scroll.handlePlayerLayout} style={styles.header}>
+                <RecapHeader recap={recap} />
+                <PlaybackBar recap={recap} playback={playback} />
+              </View>
+              <ProcessingStatus recap={recap} />
+              {recap.rejection && (
+                <Banner
+                  title={t('rejectedChange')}
+                  message={getFailureText(recap.rejection)}
+                />
+              )}
+              {isShowingResults && (
+                <HighlightsSection recap={recap} selection={selection} />
+              )}
+            </View>
+            {isShowingResults ? (
+              <ActionItemsSection recap={recap} />
+            ) : (
+              <PartialResults recap={recap} />
+            )}
+            {isShowingResults ? (
+              <TranscriptSection
+                recap={recap}
+                field={getEnglishField(recap)}
+                mark={selection.mark}
+                onMarkLayout={scroll.scrollToBottomOf}
+              />
+            ) : (
+              <UploadPlaceholder recap={recap} />
+            )}
+            {isShowingResults && !isEnglishRecap(recap) && (
+              <>
+                <Divider style={styles.divider} />
+                <TranscriptSection recap={recap} field="transcriptOriginal" />
+              </>
+            )}
+          </View>
+        </ScrollView>
+        {scroll.isPastHighlights && recap.highlights.length > 0 && (
+          <PinnedHighlights
+            highlights={recap.highlights}
+            selection={selection}
+          />
+        )}
+        {scroll.isPastPlayer && (
+          <DockedPlaybackBar
+            recap={recap}
+            playback={playback}
+            bottomOffset={dockOffset}
+          />
+        )}
+        {hasPanel && <NextBoothPanel recapId={recap.id} playback={playback} />}
+      </View>
+      {recap.status === 'failed' && <FailureActions recap={recap} />}
+      {selection.editedHighlight && (
+        <HighlightSheet
+          recap={recap}
+          highlight={selection.editedHighlight}
+          onClose={() => selection.editHighlight(null)}
+        />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.gutter },
+  sections: { gap: spacing.lg },
+  header: { gap: spacing.xl, paddingBottom: spacing.xs },
+  divider: { marginTop: spacing.md, marginBottom: -spacing.xs },
+})

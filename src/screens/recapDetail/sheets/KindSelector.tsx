@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import type { HighlightKind } from '@/api/generated'
+import { Icon, Text, Touchable } from '@/components'
+import { KIND_ICONS } from '@/features/recaps/components/highlightAppearance'
+import { HIGHLIGHT_KINDS } from '@/features/recaps/highlights'
+import { createThemedStyles, MIN_TARGET_SIZE, radii, spacing } from '@/theme'
+
+interface KindSelectorProps {
+  value: HighlightKind
+  onChange(kind: HighlightKind): void
+}
+
+export function KindSelector({
+  value,
+  onChange,
+}: KindSelectorProps): ReactElement {
+  const { t } = useTranslation('recaps')
+  const styles = useStyles()
+
+  function renderSegment(kind: HighlightKind) {
+    const isSelected = kind === value
+    return (
+      <Touchable
+        key={kind}
+        role="radio"
+        aria-label={t(`kind.${kind}`)}
+        aria-checked={isSelected}
+        hasSelectionHaptic
+        onPress={() => onChange(kind)}
+        style={[styles.segment, isSelected && styles.selectedSegment]}
+      >
+        <Icon
+          name={KIND_ICONS[kind]}
+          size={16}
+          tone={isSelected ? 'onSolid' : 'muted'}
+        />
+        <Text
+          variant="label"
+          weight={isSelected ? 'semibold' : 'medium'}
+          tone={isSelected ? 'onSolid' : 'default'}
+        >
+          {t(`kind.${kind}`)}
+        </Text>
+      </Touchable>
+    )
+  }
+
+  // The segments wrap in pairs where one row is too narrow for them.
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('highlightForm.kind', { ns: 'recapDetail' })}
+      style={styles.selector}
+    >
+      <View style={styles.pair}>
+        {HIGHLIGHT_KINDS.slice(0, 2).map(renderSegment)}
+      </View>
+      <View style={styles.pair}>
+        {HIGHLIGHT_KINDS.slice(2).map(renderSegment)}
+      </View>
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  selector: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.bg.muted,
+  },
+  pair: { flexDirection: 'row', flexGrow: 1 },
+  segment: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.smallButton,
+  },
+  selectedSegment: { backgroundColor: colors.accent.solid },
+}))
