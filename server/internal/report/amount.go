@@ -31,8 +31,8 @@ const (
 var (
 	pluralizer = pluralize.NewClient()
 	// A countable unit ends in an English word that is neither a symbol nor a collective noun.
-	englishNounPattern   = regexp.MustCompile(`(?i)(^| )[a-z]{3,}$`)
-	invariantUnitPattern = regexp.MustCompile(`(?i)(^| )(sqm|sqft|cbm|kwh|gsm|pcs|doz|dozen|gross|each|jin)$`)
+	englishNounPattern   = regexp.MustCompile(`(?i)^[a-z]{3,}$`)
+	invariantUnitPattern = regexp.MustCompile(`(?i)^(sqm|sqft|cbm|kwh|gsm|pcs|doz|dozen|gross|each|jin)$`)
 	moqPrefixPattern     = regexp.MustCompile(`(?i)^(moq|minimum order( quantity)?)\b:?\s*`)
 )
 
@@ -150,8 +150,10 @@ func formatDigits(value float64) string {
 // inflectUnit returns the plural of a singular English unit. In "box of 12" the first noun takes it.
 func inflectUnit(unit string, quantity float64) string {
 	head, _, _ := strings.Cut(unit, " of ")
-	if quantity == 1 || !englishNounPattern.MatchString(head) || invariantUnitPattern.MatchString(head) {
+	nounIndex := strings.LastIndex(head, " ") + 1
+	noun := head[nounIndex:]
+	if quantity == 1 || !englishNounPattern.MatchString(noun) || invariantUnitPattern.MatchString(noun) {
 		return unit
 	}
-	return pluralizer.Plural(head) + unit[len(head):]
+	return unit[:nounIndex] + pluralizer.Plural(noun) + unit[len(head):]
 }

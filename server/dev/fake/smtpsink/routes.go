@@ -66,7 +66,7 @@ func (s *Sink) serveHTML(writer http.ResponseWriter, request *http.Request) {
 		return
 	}
 	// Like a mail client, the browser runs no script of the message and loads nothing remote.
-	writer.Header().Set("Content-Security-Policy", "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:")
+	writer.Header().Set("Content-Security-Policy", "default-src 'none'; style-src 'unsafe-inline'; img-src data:")
 	writeText(writer, "text/html; charset=utf-8", message.HTML)
 }
 
