@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"boothnote.app/server/internal/api"
+	"boothnote.app/server/internal/apperror"
 	"boothnote.app/server/test/apitest"
 )
 
@@ -22,4 +23,12 @@ func TestReachabilityProbeSucceedsWithoutToken(t *testing.T) {
 	response := apitest.StartServer(t).NewClient().Send(http.MethodHead, "/healthz", nil)
 
 	assert.Equal(t, http.StatusNoContent, response.Status)
+}
+
+func TestHealthCheckFailsWithoutDatabase(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	server.Database.Pool.Close()
+
+	server.NewClient().Get("/healthz").RequireError(http.StatusServiceUnavailable, apperror.Unavailable)
 }

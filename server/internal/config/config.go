@@ -66,7 +66,7 @@ const minSecretLength = 32
 // UnmarshalText implements encoding.TextUnmarshaler.
 func (s *Secret) UnmarshalText(text []byte) error {
 	if len(text) < minSecretLength {
-		return fmt.Errorf("JWT_SECRET must be at least %d bytes", minSecretLength)
+		return fmt.Errorf("it must be at least %d bytes", minSecretLength)
 	}
 	*s = Secret(text)
 	return nil
@@ -88,6 +88,8 @@ func Load[T any]() (T, error) {
 	for _, cause := range aggregate.Errors {
 		if missing, ok := errors.AsType[env.EmptyVarError](cause); ok {
 			missingNames = append(missingNames, missing.Key)
+		} else if invalid, ok := errors.AsType[env.ParseError](cause); ok {
+			problems = append(problems, fmt.Errorf("%s is invalid: %w", findVariableName[T](invalid.Name), invalid.Err))
 		} else {
 			problems = append(problems, cause)
 		}
@@ -96,6 +98,18 @@ func Load[T any]() (T, error) {
 		problems = append(problems, fmt.Errorf("missing environment variables: %s", strings.Join(missingNames, ", ")))
 	}
 	return settings, errors.Join(problems...)
+}
+
+// findVariableName returns the variable of a struct field, because a ParseError names only the
+// field. A variable's name ends with its field's name: SMTP_PORT is read into Port.
+func findVariableName[T any](fieldName string) string {
+	variables, _ := env.GetFieldParams(new(T)) // Fails only if T is not a struct.
+	for _, variable := range variables {
+		if strings.HasSuffix(strings.ReplaceAll(variable.Key, "_", ""), strings.ToUpper(fieldName)) {
+			return variable.Key
+		}
+	}
+	return fieldName
 }
 
 func requirePositive[Number int | time.Duration](value Number, err error) (any, error) {

@@ -133,3 +133,17 @@ func WaitUntil(t *testing.T, description string, condition func() bool) {
 		time.Sleep(pollInterval)
 	}
 }
+
+// ConnectTo returns a Server for one that runs in another process. Only its URL is set.
+func ConnectTo(t *testing.T, serverURL string) *Server {
+	httpClient := &http.Client{Transport: &http.Transport{}, Timeout: Timeout}
+	t.Cleanup(httpClient.CloseIdleConnections)
+	return &Server{URL: serverURL, t: t, httpClient: httpClient}
+}
+
+// ForSubtest returns a view of the server whose clients report failures to t.
+func (s *Server) ForSubtest(t *testing.T) *Server {
+	view := *s
+	view.t = t
+	return &view
+}
