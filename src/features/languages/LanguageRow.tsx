@@ -32,17 +32,17 @@ export function LanguageRow({
       onPress={onPress}
       style={[styles.row, hasDivider && styles.divider]}
     >
-      <Text
-        variant="headline"
-        weight={isSelected ? 'semibold' : 'medium'}
-        tone={isSelected ? 'accent' : 'default'}
-        style={styles.nativeName}
-      >
-        {language.nativeName}
-      </Text>
-      <Text tone={isSelected ? 'accent' : 'muted'} style={styles.name}>
-        {name}
-      </Text>
+      <View style={styles.names}>
+        <Text
+          variant="headline"
+          weight={isSelected ? 'semibold' : 'medium'}
+          tone={isSelected ? 'accent' : 'default'}
+          style={styles.nativeName}
+        >
+          {language.nativeName}
+        </Text>
+        <Text tone={isSelected ? 'accent' : 'muted'}>{name}</Text>
+      </View>
       <View style={styles.check}>
         {isSelected && <Icon name="check" size={22} tone="accent" />}
       </View>
@@ -59,7 +59,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
   },
   divider: { borderTopWidth: 1, borderColor: colors.border.default },
-  nativeName: { flex: 4, lineHeight: 26 },
-  name: { flex: 5 },
+  // Names that do not fit side by side stack.
+  names: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+  },
+  nativeName: { minWidth: '42%', lineHeight: 26 },
   check: { width: 22 },
 }))

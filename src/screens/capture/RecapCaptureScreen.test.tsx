@@ -5,7 +5,8 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native'
-import { describe, expect, it } from 'vitest'
+import { BackHandler } from 'react-native'
+import { describe, expect, it, onTestFinished, vi } from 'vitest'
 
 import { createRecordingController } from '@/features/recording/controller'
 import type { FakeDevice } from '@test/fakes'
@@ -116,6 +117,19 @@ describe('RecapCaptureScreen', () => {
 
     await screen.findByRole('button', { name: 'Record' })
     expect(device.disk.files.size).toBe(0)
+  })
+
+  it('asks before Android Back leaves the recording', async () => {
+    const addListener = vi.spyOn(BackHandler, 'addEventListener')
+    onTestFinished(() => addListener.mockRestore())
+    await startRecording(30_000)
+    const listeners = addListener.mock.calls.map(
+      ([, listener]) => listener as () => boolean
+    )
+
+    await act(async () => listeners.reverse().some((listener) => listener()))
+
+    expect(await screen.findByText('Discard this recording?')).toBeOnTheScreen()
   })
 
   it('keeps recording when the discard question is declined', async () => {

@@ -22,19 +22,22 @@ export function DayHeader({ dayKey, isFirst }: DayHeaderProps): ReactElement {
       variant="heading"
       title={title}
       detail={formatRelativeDay(dayKey) ? formatDay(dayKey) : undefined}
-      style={isFirst ? styles.firstHeader : styles.header}
+      style={[styles.header, isFirst && styles.firstHeader]}
     >
       <TextButton
         icon="send"
         label={t('sendSummary')}
         aria-label={`${t('sendSummary')}, ${title}`}
         onPress={() => navigation.navigate('Summary', { dayKey })}
+        style={styles.action}
       />
     </SectionHeader>
   )
 }
 
 const styles = StyleSheet.create({
+  header: { marginTop: spacing.md, paddingVertical: spacing.sm },
   firstHeader: { marginTop: spacing.lg },
-  header: { marginTop: spacing.md },
+  // The padding is for a wrapped title; the button's touch target extends into it.
+  action: { marginVertical: -spacing.sm },
 })

@@ -26,6 +26,9 @@ export function ListHeader(): ReactElement {
   const styles = useStyles()
   const navigation = useNavigation()
   const openCount = useRecords(countOpenActionItems)
+  const followUpsLabel = openCount
+    ? t('openFollowUps', { count: openCount })
+    : t('followUpsDone')
 
   return (
     <View style={styles.header}>
@@ -37,15 +40,14 @@ export function ListHeader(): ReactElement {
       {/* The row stays at zero, since it is the only way to the completed follow-ups. */}
       {openCount !== null && (
         <Touchable
+          aria-label={followUpsLabel}
           feedback="fade"
           onPress={() => navigation.navigate('FollowUps')}
           style={styles.followUps}
         >
           <Icon name="list-checks" tone="accent" />
           <Text variant="label" tone="accent" style={styles.followUpsLabel}>
-            {openCount > 0
-              ? t('openFollowUps', { count: openCount })
-              : t('followUpsDone')}
+            {followUpsLabel}
           </Text>
           <Icon name="chevron-right" tone="accent" />
         </Touchable>
