@@ -31,19 +31,21 @@ type modelError struct {
 
 func (e *modelError) Error() string { return e.cause.Error() }
 
-func classifyFailure(failure *modelError) FailureCode {
+func (e *modelError) Unwrap() error { return e.cause }
+
+func classifyFailure(err error) FailureCode {
 	switch {
-	case errors.Is(failure.cause, context.DeadlineExceeded):
+	case errors.Is(err, context.DeadlineExceeded):
 		return FailureTimeout
-	case errors.Is(failure.cause, model.ErrNoSpeech):
+	case errors.Is(err, model.ErrNoSpeech):
 		return FailureNoSpeech
-	case errors.Is(failure.cause, model.ErrInvalidInput):
+	case errors.Is(err, model.ErrInvalidInput):
 		return FailureInvalidInput
-	case errors.Is(failure.cause, model.ErrUnavailable):
+	case errors.Is(err, model.ErrUnavailable):
 		return FailureModelUnavailable
-	case errors.Is(failure.cause, model.ErrRefused):
+	case errors.Is(err, model.ErrRefused):
 		return FailureModelRefused
-	case errors.Is(failure.cause, model.ErrInvalidOutput):
+	case errors.Is(err, model.ErrInvalidOutput):
 		return FailureInvalidOutput
 	default:
 		return FailureInternal
