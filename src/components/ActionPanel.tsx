@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { createThemedStyles, radii, spacing } from '@/theme'
 
@@ -20,8 +20,9 @@ export function ActionPanel({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles()
   const handleLayout = useToastClearance()
   return (
-    <View onLayout={handleLayout} style={styles.panel}>
-      {children}
+    <View onLayout={handleLayout} style={styles.container}>
+      <View style={styles.backdrop} />
+      <View style={styles.panel}>{children}</View>
     </View>
   )
 }
@@ -59,11 +60,21 @@ export function PanelSecondaryButton({
 }
 
 const useStyles = createThemedStyles(({ colors, shadow }) => ({
-  panel: {
+  container: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    bottom: spacing.xxs,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xxs,
+  },
+  // Hides the content that would show around the panel's lower corners.
+  backdrop: {
+    ...StyleSheet.absoluteFill,
+    top: '50%',
+    backgroundColor: colors.bg.base,
+  },
+  panel: {
     flexDirection: 'row',
     gap: spacing.md,
     padding: spacing.md,

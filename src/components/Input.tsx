@@ -1,6 +1,6 @@
 import { startTransition, useOptimistic } from 'react'
 import type { ComponentRef, ReactElement, Ref } from 'react'
-import { StyleSheet, TextInput } from 'react-native'
+import { Platform, StyleSheet, TextInput } from 'react-native'
 import type { TextInputProps } from 'react-native'
 
 import { fontFamilies, typography, useTheme } from '@/theme'
@@ -38,6 +38,11 @@ export function Input({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.fg.muted}
       cursorColor={colors.accent.solid}
+      selectionHandleColor={colors.accent.solid}
+      // iOS derives the caret from this color, whereas Android fills the selection with it.
+      selectionColor={
+        Platform.OS === 'ios' ? colors.accent.solid : colors.accent.match
+      }
       {...props}
       value={text}
       onChangeText={handleChangeText}
@@ -59,8 +64,5 @@ const styles = StyleSheet.create({
     padding: 0,
     fontSize: typography.body.fontSize,
     letterSpacing: typography.body.letterSpacing,
-    // The surrounding field draws the focus state.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 })

@@ -47,24 +47,26 @@ export function ListRow({
       ) : (
         icon && <Icon name={icon} tone={iconTone} />
       )}
-      <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <Text weight="medium" tone={tone} style={styles.shrinking}>
-            {title}
-          </Text>
-          {value !== undefined && (
-            <Text tone="muted" numberOfLines={1} style={styles.shrinking}>
-              {value}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <View style={styles.titleLine}>
+            <Text weight="medium" tone={tone} style={styles.shrinking}>
+              {title}
+            </Text>
+            {value !== undefined && (
+              <Text tone="muted" numberOfLines={1} style={styles.shrinking}>
+                {value}
+              </Text>
+            )}
+          </View>
+          {subtitle !== undefined && (
+            <Text variant="callout" tone="muted">
+              {subtitle}
             </Text>
           )}
         </View>
-        {subtitle !== undefined && (
-          <Text variant="callout" tone="muted">
-            {subtitle}
-          </Text>
-        )}
+        {children}
       </View>
-      {children}
       {hasChevron && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" size={18} tone="muted" />
@@ -94,7 +96,15 @@ const styles = StyleSheet.create({
     minHeight: 53,
     paddingHorizontal: spacing.xl,
   },
-  text: { flex: 1, paddingVertical: 10 },
+  // Wide `children` move below the text when they would leave it less than its basis.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: 10 },
   // A value that does not fit beside the title moves below it.
   titleLine: {
     flexDirection: 'row',

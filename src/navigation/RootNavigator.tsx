@@ -11,6 +11,7 @@ import { durationsMs } from '@/theme'
 import { SignedInEffects } from './SignedInEffects'
 import { TabNavigator } from './TabNavigator'
 import type { RootStackParamList } from './types'
+import { useReducedMotionOptions } from './useReducedMotionOptions'
 
 const Stack = createNativeStackNavigator<RootStackParamList>()
 
@@ -22,21 +23,19 @@ const SLIDE_UP: NativeStackNavigationOptions = {
 }
 
 export function RootNavigator(): ReactElement {
+  const motionOptions = useReducedMotionOptions()
   return (
     <RecordingProvider>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, ...motionOptions }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen
-          name="Capture"
-          component={RecapCaptureScreen}
-          options={SLIDE_UP}
-        />
         <Stack.Screen name="RecapDetail" component={RecapDetailScreen} />
-        <Stack.Screen
-          name="TranscriptEditor"
-          component={TranscriptEditorScreen}
-          options={SLIDE_UP}
-        />
+        <Stack.Group screenOptions={{ ...SLIDE_UP, ...motionOptions }}>
+          <Stack.Screen name="Capture" component={RecapCaptureScreen} />
+          <Stack.Screen
+            name="TranscriptEditor"
+            component={TranscriptEditorScreen}
+          />
+        </Stack.Group>
       </Stack.Navigator>
       <SignedInEffects />
     </RecordingProvider>

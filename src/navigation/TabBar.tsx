@@ -9,6 +9,9 @@ import { createThemedStyles, spacing } from '@/theme'
 
 import type { TabParamList } from './types'
 
+/** How far tab scenes extend under the bar, which would otherwise clip the action panel's shadow. */
+export const SCENE_OVERLAP = 32
+
 type TabName = keyof TabParamList
 
 const ICONS: Record<TabName, IconName> = {
@@ -79,7 +82,11 @@ export function TabBar({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  bar: { borderTopWidth: 1, borderTopColor: 'transparent' },
+  bar: {
+    marginTop: -SCENE_OVERLAP,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
+  },
   border: { borderTopColor: colors.border.default },
   tabs: { flexDirection: 'row', paddingHorizontal: spacing.lg },
   tab: {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { HomeScreen } from '@/screens/home/HomeScreen'
 import { SettingsScreen } from '@/screens/settings/SettingsScreen'
 
-import { TabBar } from './TabBar'
+import { SCENE_OVERLAP, TabBar } from './TabBar'
 import type { TabParamList } from './types'
 
 const Tab = createBottomTabNavigator<TabParamList>()
@@ -12,7 +12,10 @@ const Tab = createBottomTabNavigator<TabParamList>()
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{
+        headerShown: false,
+        sceneStyle: { paddingBottom: SCENE_OVERLAP },
+      }}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

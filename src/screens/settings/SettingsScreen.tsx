@@ -11,6 +11,7 @@ import {
   RowGroup,
   Screen,
   Text,
+  useAnnouncement,
 } from '@/components'
 import { PreferredLanguageSheet } from '@/features/languages/PreferredLanguageSheet'
 import { useLanguageName } from '@/features/languages/useLanguageName'
@@ -41,6 +42,7 @@ export function SettingsScreen(): ReactElement {
     'language' | 'event' | 'recipient' | null
   >(null)
   const closeSheet = () => setOpenSheet(null)
+  useAnnouncement(dataExport.isPending ? t('export.pending') : null)
 
   return (
     <Screen background="grouped">

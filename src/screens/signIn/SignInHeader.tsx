@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingBottom: STRIPE_RADIUS,
+    paddingBottom: STRIPE_RADIUS + spacing.md,
     paddingHorizontal: spacing.gutter,
   },
   stripes: { ...StyleSheet.absoluteFill, flexDirection: 'row' },
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: STRIPE_RADIUS,
   },
   logo: { marginBottom: spacing.xl },
-  tagline: { marginTop: spacing.md, fontSize: 17 },
+  tagline: { marginTop: spacing.md },
 })
