@@ -1,0 +1,116 @@
+import { CURRENCIES_BY_NAME } from './queryCurrencies'
+import { KNOWN_UNIT_SPELLINGS } from './units'
+
+const UPPER_BOUND_PHRASES = [
+  'under',
+  'below',
+  'less than',
+  'lower than',
+  'fewer than',
+  'cheaper than',
+  'up to',
+  'upto',
+  'at most',
+  'no more than',
+  'not more than',
+  'not over',
+  'max',
+  'maximum',
+  '<',
+  '<=',
+  '≤',
+]
+const LOWER_BOUND_PHRASES = [
+  'over',
+  'above',
+  'more than',
+  'higher than',
+  'greater than',
+  'more expensive than',
+  'at least',
+  'no less than',
+  'not less than',
+  'not under',
+  '>',
+  '>=',
+  '≥',
+]
+const UPPER_BOUND_SUFFIXES = [
+  'or less',
+  'or under',
+  'or below',
+  'or cheaper',
+  'and under',
+  'and below',
+  '以下',
+  '以内',
+]
+const LOWER_BOUND_SUFFIXES = [
+  'or more',
+  'or over',
+  'or above',
+  'and over',
+  'and above',
+  'and up',
+  '以上',
+]
+const MOQ_PHRASES = [
+  'moq',
+  'minimum order quantity',
+  'minimum order',
+  'minimum quantity',
+  'min order',
+  'minimum',
+]
+
+/** The power of ten that each word applies to the number before it. */
+export const EXPONENTS = new Map([
+  ['cent', -2],
+  ['hundred', 2],
+  ['k', 3],
+  ['thousand', 3],
+  ['万', 4],
+  ['lakh', 5],
+  ['lac', 5],
+  ['लाख', 5],
+  ['m', 6],
+  ['mn', 6],
+  ['million', 6],
+  ['cr', 7],
+  ['crore', 7],
+  ['करोड़', 7],
+])
+
+/** Matches any one phrase, the longest first, and never a part of a Latin word. */
+function matchAny(phrases: Iterable<string>, suffix = ''): string {
+  const alternatives = [...phrases]
+    .sort((first, second) => second.length - first.length)
+    .map((phrase) => {
+      const start = /^[a-z]/.test(phrase) ? '(?<![a-z])' : ''
+      const end = /[a-z]$/.test(phrase) ? `${suffix}(?![a-z])` : ''
+      return start + phrase.replace(/[$.]/g, '\\$&') + end
+    })
+  return `(?:${alternatives.join('|')})`
+}
+
+// The grammar reads folded text in which every run of white space is one space.
+const NUMBER = String.raw`(?:\d{1,3}(?: \d{3})+(?!\d)|\.?\d+)(?:[.,]\d+)*`
+const MAGNITUDE = matchAny(EXPONENTS.keys(), 's?')
+const CURRENCY = matchAny(CURRENCIES_BY_NAME.keys(), 's?')
+const KNOWN_UNIT = matchAny(KNOWN_UNIT_SPELLINGS, 's?')
+const AMOUNT = `(?:(${CURRENCY}) ?)?(${NUMBER})(?: ?(${MAGNITUDE}))?(?: ?(${CURRENCY}))?`
+const PER_UNIT = `(?: per | ?/ ?)(${KNOWN_UNIT}|[a-z]+)| an? (${KNOWN_UNIT})`
+
+/** Sticky patterns: each matches only at its `lastIndex`. */
+export const TOKENS = {
+  moq: new RegExp(`${matchAny(MOQ_PHRASES, 's?')}:?(?: (?:of|is|was))? ?`, 'y'),
+  upperBound: new RegExp(`${matchAny(UPPER_BOUND_PHRASES)} ?`, 'y'),
+  lowerBound: new RegExp(`${matchAny(LOWER_BOUND_PHRASES)} ?`, 'y'),
+  rangeStart: new RegExp(`${matchAny(['between', 'from'])} ?`, 'y'),
+  rangeSeparator: / ?(?:and|to|[-–]) ?/y,
+  amount: new RegExp(AMOUNT, 'y'),
+  perUnit: new RegExp(PER_UNIT, 'y'),
+  quantityUnit: new RegExp(` ?(${KNOWN_UNIT})`, 'y'),
+  upperBoundSuffix: new RegExp(` ?${matchAny(UPPER_BOUND_SUFFIXES)}`, 'y'),
+  lowerBoundSuffix: new RegExp(` ?${matchAny(LOWER_BOUND_SUFFIXES)}`, 'y'),
+}

@@ -1,0 +1,111 @@
+import { describe, expect, it } from 'vitest'
+
+import { parseQuery } from './parseQuery'
+
+const listWords = (text) => parseQuery(text).terms.map(({ word }) => word)
+
+describe('conditions', () => {
+  it.each([
+    ['under 30', null, 30],
+    ['no more than 30', null, 30],
+    ['<=30', null, 30],
+    ['30 or less', null, 30],
+    ['30以下', null, 30],
+    ['not less than 30', 30, null],
+    ['≥ 30', 30, null],
+    ['between 20 and 30', 20, 30],
+    ['between 30 and 20', 20, 30],
+    ['from 20 to 30', 20, 30],
+    ['$20-30', 20, 30],
+    ['over 20 but under 30', 20, 30],
+    ['between 2 and 3 lakh', 200_000, 300_000],
+    ['between 500 and 2k', 500, 2000],
+  ])('reads the bounds of "%s"', (text, min, max) => {
+    expect(parseQuery(text)).toMatchObject({
+      terms: [],
+      conditions: [{ kind: 'price', min, max }],
+    })
+  })
+
+  it.each([
+    ['1,500', 1500],
+    ['1.500', 1500],
+    ['1 500', 1500],
+    ['2,50', 2.5],
+    ['.5', 0.5],
+    ['0.004', 0.004],
+    ['1.250,50', 1250.5],
+    ['12,50,000', 1_250_000],
+    ['1.1k', 1100],
+    ['1.125k', 1125],
+    ['2 lakhs', 200_000],
+    ['1.5 crore', 15_000_000],
+    ['13万', 130_000],
+    ['85 cents', 0.85],
+    ['३०', 30],
+    ['30.', 30],
+  ])('reads the amount "%s"', (amount, expected) => {
+    expect(parseQuery(`under ${amount}`).conditions[0].max).toBe(expected)
+  })
+
+  it.each([
+    ['$30', ['USD']],
+    ['30$', ['USD']],
+    ['USD 30', ['USD']],
+    ['HK$30', ['HKD']],
+    ['30 Euros', ['EUR']],
+    ['Rs. 30', ['INR', 'LKR', 'NPR', 'PKR']],
+    ['¥30', ['CNY', 'JPY']],
+    ['30 kes', ['KES']],
+    ['30 pens', []],
+  ])('reads the currency of "%s"', (amount, expected) => {
+    expect(parseQuery(`under ${amount}`).conditions[0].currencies).toEqual(
+      expected
+    )
+  })
+
+  it.each([
+    ['under 30 per carat', 'carat'],
+    ['under $30/ct', 'carat'],
+    ['under 30 a kilo', 'kilogram'],
+    ['under 30 per square meter', 'square metre'],
+    ['under 30 per machine', 'machine'],
+    ['moq under 30 pcs', 'piece'],
+    ['moq under 30m', 'metre'],
+    ['under 30 each', null],
+  ])('reads the unit of "%s"', (text, unit) => {
+    expect(parseQuery(text).conditions).toMatchObject([{ max: 30, unit }])
+  })
+
+  it('reads a price and a minimum order condition together', () => {
+    expect(
+      parseQuery('silk under $8 with a minimum order of at most 500').conditions
+    ).toMatchObject([
+      { kind: 'price', max: 8 },
+      { kind: 'moq', max: 500 },
+    ])
+  })
+
+  it.each(['925 silver', 'booth 20-30', 'cover 30', 'thunder 500', '3F-112'])(
+    'finds none in "%s"',
+    (text) => {
+      expect(parseQuery(text).conditions).toEqual([])
+    }
+  )
+})
+
+describe('words', () => {
+  it.each([
+    ['Who was selling sapphires?', ['sapphires']],
+    ['"linen", (wool)', ['linen', 'wool']],
+    ['silk,cotton', ['silk', 'cotton']],
+    ['激光，切割机。', ['激光', '切割机']],
+    ['Kandara’s rubies', ['kandara', 'rubies']],
+    ['booth B-214', ['b-214']],
+    ['sapphire less than $', ['sapphire']],
+    ['ruby ruby', ['ruby']],
+    ['can', ['can']],
+  ])('reads "%s"', (text, expected) => {
+    expect(listWords(text)).toEqual(expected)
+  })
+})
