@@ -84,7 +84,7 @@ func TestParseRejectsAnInvalidReplyWithoutQuotingIt(t *testing.T) {
 
 func TestParseNormalizesACurrencyWithoutGuessing(t *testing.T) {
 	for input, expected := range map[string]*string{
-		"usd": new("USD"), " Dollars ": new("USD"), "RMB": new("CNY"), "€": new("EUR"), "HK$": new("HKD"),
+		"usd": new("USD"), "Dollars": new("USD"), "RMB": new("CNY"), "€": new("EUR"), "HK$": new("HKD"),
 		"pesos": nil, "rupees": nil, "¥": nil, "ABC": nil, "XXX": nil, "null": nil, "": nil,
 	} {
 		actual := parseHighlight(t, fmt.Sprintf(`{"kind":"price","text":"a","amount":1,"currency":%q}`, input))

@@ -10,8 +10,9 @@ import (
 )
 
 // identifierPattern matches the text before a number that names something: "booth 418", "model BW 18".
+// Its group matches where the label is a unit instead: "per style 300 pieces".
 var identifierPattern = regexp.MustCompile(
-	`\b(?i:booth|stand|stall|hall|table|aisle|pavilion|model|version|style|article|sku)` +
+	`(?i:\b(per|each) )?\b(?i:booth|stand|stall|hall|table|aisle|pavilion|model|version|style|article|sku)` +
 		`(?i: number| no\.?)?(?: [A-Z]{1,3})? #?$|#$`)
 
 var (
@@ -76,7 +77,8 @@ func groupMentions(transcript string) map[float64][]amount.Mention {
 
 func isIdentifier(transcript string, mention amount.Mention) bool {
 	const maxLabelLength = 24
-	if !identifierPattern.MatchString(transcript[max(0, mention.Start-maxLabelLength):mention.Start]) {
+	match := identifierPattern.FindStringSubmatch(transcript[max(0, mention.Start-maxLabelLength):mention.Start])
+	if match == nil || match[1] != "" {
 		return false
 	}
 	// "This model 28 dollars" and "the table USD 90" are prices.

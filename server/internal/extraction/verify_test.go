@@ -52,6 +52,7 @@ func TestTheQuoteIsThePhraseThatSupportsTheAmount(t *testing.T) {
 		{"They have 50 colours. It is 50 euros a roll. Minimum 50 rolls.", buildMOQ(50, "roll"), "Minimum 50 rolls"},
 		{"Ruby is 28 dollars per gram. Opal is 28 dollars apiece.", buildPrice("Ruby", 28), "28 dollars per gram"},
 		{"Ruby is 28 dollars per gram. Opal is 28 dollars apiece.", buildPrice("Opal", 28), "28 dollars apiece"},
+		{"They need per style 300 pieces.", buildMOQ(300, "piece"), "300 pieces"},
 		{"They sell this model 28 dollars each.", buildPrice("Lamp", 28), "28 dollars each"},
 	} {
 		actual := verifyHighlight(testCase.highlight, testCase.transcript)

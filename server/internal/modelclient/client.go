@@ -4,6 +4,7 @@
 package modelclient
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -24,7 +25,7 @@ import (
 const (
 	defaultMinRetryDelay = 250 * time.Millisecond
 	maxRetryDelayFactor  = 40
-	maxRetryCount        = 18
+	defaultMaxRetryCount = 18
 	maxRetryAfter        = time.Minute
 )
 
@@ -38,7 +39,7 @@ var transientStatuses = []int{
 var hintsByStatus = map[int]string{
 	http.StatusUnauthorized: "check the API key",
 	http.StatusForbidden:    "check the API key",
-	http.StatusNotFound:     "check the base URL, which ends in /v1, and the model name",
+	http.StatusNotFound:     "check the base URL and the model name",
 }
 
 // client sends requests to one model server.
@@ -46,6 +47,7 @@ type client struct {
 	server        config.ModelServer
 	httpClient    *http.Client
 	minRetryDelay time.Duration
+	maxRetryCount int
 }
 
 type response struct {
@@ -61,16 +63,22 @@ func newClient(server config.ModelServer) *client {
 		server:        server,
 		httpClient:    &http.Client{CheckRedirect: refuseRedirect},
 		minRetryDelay: defaultMinRetryDelay,
+		maxRetryCount: defaultMaxRetryCount,
 	}
+}
+
+// DisableRetries makes the client report a server that is down at once. Call it before the first request.
+func (c *client) DisableRetries() {
+	c.maxRetryCount = 0
 }
 
 // post retries transient failures and returns the first other response, whatever its status.
 func (c *client) post(ctx context.Context, path, contentType string, body []byte) (response, error) {
-	url := strings.TrimRight(c.server.BaseURL, "/") + path
-	request, err := retryablehttp.NewRequestWithContext(ctx, http.MethodPost, url, body)
-	if err != nil {
-		return response{}, fmt.Errorf("%w: base URL is malformed", model.ErrRefused)
+	request, err := retryablehttp.NewRequestWithContext(ctx, http.MethodPost, c.server.BaseURL, body)
+	if err != nil || request.URL.Host == "" {
+		return response{}, fmt.Errorf("%w: base URL is not of the form http://HOST:PORT/v1", model.ErrRefused)
 	}
+	request.URL.Path = cmp.Or(strings.TrimRight(request.URL.Path, "/"), "/v1") + path
 	request.Header.Set("Content-Type", contentType)
 	if c.server.APIKey != "" {
 		request.Header.Set("Authorization", "Bearer "+c.server.APIKey)
@@ -92,7 +100,7 @@ func (c *client) post(ctx context.Context, path, contentType string, body []byte
 	case err != nil:
 		return response{}, fmt.Errorf("%w: %w", model.ErrUnavailable, err)
 	case slices.Contains(transientStatuses, httpResponse.StatusCode):
-		return response{}, fmt.Errorf("%w: status %d after %d retries", model.ErrUnavailable, httpResponse.StatusCode, maxRetryCount)
+		return response{}, fmt.Errorf("%w: status %d after %d retries", model.ErrUnavailable, httpResponse.StatusCode, c.maxRetryCount)
 	case len(responseBody) > maxResponseSize:
 		return response{}, fmt.Errorf("%w: response exceeds %d bytes", model.ErrInvalidOutput, maxResponseSize)
 	}
@@ -106,7 +114,7 @@ func (c *client) newRetryingClient() *retryablehttp.Client {
 		HTTPClient:   c.httpClient,
 		RetryWaitMin: c.minRetryDelay,
 		RetryWaitMax: c.minRetryDelay * maxRetryDelayFactor,
-		RetryMax:     maxRetryCount,
+		RetryMax:     c.maxRetryCount,
 		Backoff:      computeRetryDelay,
 		ErrorHandler: retryablehttp.PassthroughErrorHandler,
 		CheckRetry: func(ctx context.Context, httpResponse *http.Response, err error) (bool, error) {

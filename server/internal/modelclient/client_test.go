@@ -124,3 +124,24 @@ func TestTheAPIKeyIsSentAsABearerToken(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, "Bearer key", server.GetRequests()[0].Header.Get("Authorization"))
 }
+
+func TestTheBaseURLMayOmitTheVersionOrEndInASlash(t *testing.T) {
+	for basePath, expected := range map[string]string{"": "/v1/chat/completions", "/proxy/v1/": "/proxy/v1/chat/completions"} {
+		server := modeltest.StartServer(t, modeltest.LoadResponse(t, "llamacpp-chat-text"))
+		server.Config.BaseURL = strings.TrimSuffix(server.Config.BaseURL, "/v1") + basePath
+
+		_, err := extractWithServer(t.Context(), server)
+
+		require.NoError(t, err)
+		assert.Equal(t, expected, server.GetRequests()[0].URL.Path)
+	}
+}
+
+func TestABaseURLWithoutASchemeIsRefused(t *testing.T) {
+	server := modeltest.StartServer(t, modeltest.LoadResponse(t, "llamacpp-chat-text"))
+	server.Config.BaseURL = strings.TrimPrefix(server.Config.BaseURL, "http://")
+
+	_, err := extractWithServer(t.Context(), server)
+
+	assert.ErrorContains(t, err, "base URL is not of the form")
+}

@@ -6,7 +6,7 @@ import (
 	"image"
 	"image/color"
 	"image/jpeg"
-	_ "image/png"
+	_ "image/png" // Registers the format for image.DecodeConfig.
 
 	"github.com/kovidgoyal/imaging"
 

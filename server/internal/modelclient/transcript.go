@@ -83,7 +83,8 @@ func isInvented(candidate segment, prompt speechPrompt) bool {
 }
 
 // collapseLoops keeps one copy of each run of up to maxPeriod items that occurs minRepeatCount times or
-// more in succession. Items are compared by key; a loop never starts at an empty key.
+// more in succession. Items are compared by key. Digits alone are never a loop: amounts and phone
+// numbers repeat them.
 func collapseLoops[Item any](items []Item, maxPeriod, minRepeatCount int, getKey func(Item) string) []Item {
 	keys := make([]string, len(items))
 	for index, item := range items {
@@ -100,10 +101,12 @@ func collapseLoops[Item any](items []Item, maxPeriod, minRepeatCount int, getKey
 
 // findLoop returns the shortest loop at the start of keys, or a period and count of 1.
 func findLoop(keys []string, maxPeriod, minRepeatCount int) (period, repeatCount int) {
-	if keys[0] == "" {
+	isNotNumber := func(key string) bool { return strings.TrimFunc(key, unicode.IsDigit) != "" }
+	minPeriod := slices.IndexFunc(keys[:min(len(keys), maxPeriod)], isNotNumber) + 1
+	if minPeriod == 0 {
 		return 1, 1
 	}
-	for period = 1; period <= maxPeriod && period*minRepeatCount <= len(keys); period++ {
+	for period = minPeriod; period <= maxPeriod && period*minRepeatCount <= len(keys); period++ {
 		end := period
 		for end+period <= len(keys) && slices.Equal(keys[end:end+period], keys[:period]) {
 			end += period
@@ -125,11 +128,7 @@ func buildComparisonKey(text string) string {
 	}, text)
 }
 
-// buildCharacterKey gives a zero the empty key, so that the zeros of an amount are not a loop.
 func buildCharacterKey(character rune) string {
-	if character == '0' {
-		return ""
-	}
 	return string(unicode.ToLower(character))
 }
 
