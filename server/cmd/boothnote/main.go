@@ -21,6 +21,8 @@ type command struct {
 var commands = []command{
 	{"serve", "run the API and the background jobs", runServe},
 	{"migrate", "bring the database schema up to date", runMigrate},
+	{"check-models", "send a known sample to each model server", runCheckModels},
+	{"evaluate", "score the text model's prices and MOQs on the sample recaps", runEvaluate},
 }
 
 func main() {
