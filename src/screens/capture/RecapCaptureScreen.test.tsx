@@ -9,6 +9,7 @@ import { BackHandler } from 'react-native'
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
 
 import { createRecordingController } from '@/features/recording/controller'
+import { TEST_CREDENTIALS } from '@test/fakes'
 import type { FakeDevice } from '@test/fakes'
 import type { TestAccount } from '@test/openTestAccount'
 import { renderApp } from '@test/renderApp'
@@ -171,6 +172,20 @@ describe('RecapCaptureScreen', () => {
     await act(async () => device.lifecycle.enterForeground())
 
     expect(await findRecapDetail()).toBeOnTheScreen()
+  })
+
+  it('keeps the recording for the next sign-in when the session expires', async () => {
+    const { api, device } = await startRecording(41_000)
+    api.expireSession()
+    await act(async () => device.network.setOnline(true))
+
+    await fireEvent.changeText(
+      await screen.findByLabelText('Password'),
+      TEST_CREDENTIALS.password
+    )
+    await pressButton('Sign in')
+
+    expect(await screen.findByText('0:41')).toBeOnTheScreen()
   })
 
   it('records on a second attempt after a failed start', async () => {
