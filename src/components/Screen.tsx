@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native'
 import type { ReactElement, ReactNode } from 'react'
-import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useTheme } from '@/theme'
@@ -11,7 +10,6 @@ interface ScreenProps {
   background?: 'base' | 'grouped'
   /** The edges that are padded by their safe area inset. */
   edges?: readonly ('top' | 'bottom')[]
-  hasLightStatusBar?: boolean
   children: ReactNode
 }
 
@@ -19,13 +17,11 @@ interface ScreenProps {
 export function Screen({
   background = 'base',
   edges = ['top', 'bottom'],
-  hasLightStatusBar,
   children,
 }: ScreenProps): ReactElement {
-  const { colors, isDark } = useTheme()
+  const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const bottomInset = useBottomInset()
-  const isFocused = useIsFocused()
   const safeAreaPadding = {
     paddingTop: edges.includes('top') ? insets.top : 0,
     paddingBottom: edges.includes('bottom') ? bottomInset : 0,
@@ -38,13 +34,6 @@ export function Screen({
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors.bg[background] }]}
     >
-      {isFocused && (
-        <StatusBar
-          barStyle={
-            isDark || hasLightStatusBar ? 'light-content' : 'dark-content'
-          }
-        />
-      )}
       <View style={[styles.fill, safeAreaPadding]}>{children}</View>
     </KeyboardAvoidingView>
   )

@@ -5,15 +5,19 @@ import { ResetPasswordScreen } from '@/screens/resetPassword/ResetPasswordScreen
 import { SignInScreen } from '@/screens/signIn/SignInScreen'
 
 import type { RootStackParamList } from './types'
-import { useReducedMotionOptions } from './useReducedMotionOptions'
+import { LIGHT_STATUS_BAR, useStackOptions } from './useStackOptions'
 
 const Stack = createNativeStackNavigator<RootStackParamList>()
 
 export function SignedOutNavigator(): ReactElement {
-  const motionOptions = useReducedMotionOptions()
+  const { defaultOptions } = useStackOptions()
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, ...motionOptions }}>
-      <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Navigator screenOptions={defaultOptions}>
+      <Stack.Screen
+        name="SignIn"
+        component={SignInScreen}
+        options={LIGHT_STATUS_BAR}
+      />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
     </Stack.Navigator>
   )

@@ -45,7 +45,7 @@ export function SignInScreen(): ReactElement {
   }
 
   return (
-    <Screen edges={['bottom']} hasLightStatusBar>
+    <Screen edges={['bottom']}>
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
