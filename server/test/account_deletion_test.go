@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"boothnote.app/server/internal/api"
+	"boothnote.app/server/internal/notification"
 	"boothnote.app/server/internal/samples"
 	"boothnote.app/server/test/apitest"
 )
@@ -41,6 +42,16 @@ func TestAccountDeletionEndsEverySession(t *testing.T) {
 
 	requireSessionEnded(server, client.Session)
 	requireSessionEnded(server, otherSession)
+}
+
+func TestAccountDeletionClosesItsSockets(t *testing.T) {
+	t.Parallel()
+	client := apitest.StartServer(t).SignUp()
+	socket := client.OpenSocket()
+
+	deleteAccount(client)
+
+	assert.Equal(t, notification.CloseUnauthorized, socket.ReadCloseCode())
 }
 
 func TestAccountDeletionRemovesEveryRowAndFile(t *testing.T) {

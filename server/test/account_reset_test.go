@@ -12,6 +12,7 @@ import (
 
 	"boothnote.app/server/internal/api"
 	"boothnote.app/server/internal/apperror"
+	"boothnote.app/server/internal/notification"
 	"boothnote.app/server/test/apitest"
 )
 
@@ -67,6 +68,17 @@ func TestResetEndsTheOtherSessions(t *testing.T) {
 
 	requireSessionOpen(server, apitest.Decode[api.Session](response, http.StatusOK))
 	requireSessionEnded(server, oldSession)
+}
+
+func TestResetClosesTheSocketsOfTheOtherSessions(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	client := server.SignUp()
+	email, socket := client.Session.User.Email, client.OpenSocket()
+
+	postResetConfirmation(server, email, requestResetCode(t, server, email), newPassword).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, notification.CloseUnauthorized, socket.ReadCloseCode())
 }
 
 func TestResetLiftsTheSignInLimit(t *testing.T) {

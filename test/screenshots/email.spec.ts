@@ -88,7 +88,10 @@ async function captureMessage(
 ) {
   await page.goto(`${server.url}/dev/inbox/messages/${message.id}/html`)
   for (const [variant, width] of Object.entries(WIDTHS)) {
-    await page.setViewportSize({ width, height: 600 })
+    await page.setViewportSize({ width, height: 1200 })
+    await page.screenshot({
+      path: `build/screenshots/${name}/${variant}-top.png`,
+    })
     await page.screenshot({
       path: `build/screenshots/${name}/${variant}.png`,
       fullPage: true,

@@ -55,13 +55,16 @@ func (s *Service) ConfirmPasswordReset(ctx context.Context, credentials Credenti
 	if err != nil {
 		return Session{}, err
 	}
+	limiter := s.newRateLimiter(resetFailureLimit, email, clientAddress)
+	if err := limiter.checkLimit(ctx, s.database.Queries); err != nil {
+		return Session{}, err
+	}
 	// Hashing first keeps bcrypt outside the locks.
 	passwordHash, err := hashPassword(password, s.bcryptCost)
 	if err != nil {
 		return Session{}, err
 	}
 
-	limiter := s.newRateLimiter(resetFailureLimit, email, clientAddress)
 	return s.attemptSession(ctx, limiter, email, errInvalidResetCode, func(tx postgres.Tx, user postgres.User) (bool, error) {
 		codeHash, err := tx.CountResetAttempt(ctx, user.ID, maxResetAttemptCount)
 		if err != nil && !postgres.IsNotFound(err) {

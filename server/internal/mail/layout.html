@@ -9,13 +9,14 @@
   <style>
     td,th{font-family:Inter,-apple-system,'Segoe UI',Roboto,Arial,sans-serif}
     @media (max-width:600px){
+      .frame{min-width:0!important}
       .gutter{padding-left:20px!important;padding-right:20px!important}
       {{block "narrowStyles" .}}{{end}}
     }
   </style>
 </head>
 <body style="margin:0;background:#FFFFFF">
-  <table role="presentation" align="center" width="680" cellspacing="0" style="width:100%;max-width:680px;margin:0 auto;table-layout:fixed;background:#FFFFFF;color:#12152B;font:14px/20px Inter,-apple-system,'Segoe UI',Roboto,Arial,sans-serif;overflow-wrap:anywhere;word-break:break-word">
+  <table class="frame" role="presentation" align="center" width="680" cellspacing="0" style="width:100%;min-width:580px;max-width:680px;margin:0 auto;table-layout:fixed;background:#FFFFFF;color:#12152B;font:14px/20px Inter,-apple-system,'Segoe UI',Roboto,Arial,sans-serif;overflow-wrap:anywhere;word-break:break-word">
     <tr><td class="gutter" style="padding:32px 40px">
       <table role="presentation" width="100%" cellspacing="0" cellpadding="0"><tr>
         <td width="40"><img src="cid:boothnote.png" width="32" height="32" alt="" style="display:block"></td>

@@ -70,13 +70,21 @@ func NewMOQ(highlight postgres.Highlight) Amount {
 	if highlight.Currency == nil {
 		moq.Value, moq.Unit = formatNumber(*highlight.Amount, 0), inflectUnit(GetText(highlight.Unit), *highlight.Amount)
 	}
-	isRedundant := strings.EqualFold(removeSeparators(moq.Description), removeSeparators(moq.Value+moq.Unit))
-	// The text still states the extracted number after the user has corrected the amount.
-	isOutdated := strings.ContainsFunc(moq.Description, unicode.IsDigit) && !statesAmount(moq.Description, *highlight.Amount)
-	if isRedundant || isOutdated {
-		moq.Description = ""
-	}
+	moq.Description = extractQualifier(moq, *highlight.Amount)
 	return moq
+}
+
+// extractQualifier returns the part of the MOQ's description that its value and unit do not state.
+func extractQualifier(moq Amount, value float64) string {
+	// The text still has the extracted number after the user has corrected the amount.
+	if strings.ContainsFunc(moq.Description, unicode.IsDigit) && !statesAmount(moq.Description, value) {
+		return ""
+	}
+	quantity := JoinText(" ", moq.Value, moq.Unit)
+	if slices.Contains([]string{removeSeparators(quantity), removeSeparators(moq.Value)}, removeSeparators(moq.Description)) {
+		return ""
+	}
+	return strings.TrimPrefix(strings.TrimPrefix(moq.Description, quantity+", "), quantity+" ")
 }
 
 // FormatValue returns the value and unit, followed by a mark if the amount is unverified.

@@ -57,6 +57,8 @@ func TestMOQShowsItsTextOnlyWhereItAddsToTheAmount(t *testing.T) {
 		{"MOQ 1,000 pieces", new(1000.0), "", "piece", "1,000 pieces"},
 		{"MOQ 1 machine", new(1.0), "", "machine", "1 machine"},
 		{"MOQ 500 kg per colour", new(500.0), "", "kilogram", "500 kilograms (500 kg per colour)"},
+		{"MOQ 300 pairs, mixed styles", new(300.0), "", "pair", "300 pairs (mixed styles)"},
+		{"MOQ 50", new(50.0), "", "carat", "50 carats"},
 		{"MOQ 50 carats", new(60.0), "", "carat", "60 carats"},
 		{"Minimum order PLN 4,000", new(4000.0), "PLN", "", "PLN\u00a04,000"},
 		{"MOQ one container", nil, "", "", "one container"},

@@ -13,7 +13,7 @@ import (
 func TestFormulaGetsAnApostrophe(t *testing.T) {
 	for cell, expected := range map[string]string{
 		"=1+1": "'=1+1", "+1": "'+1", "-1+1": "'-1+1", "@SUM(A1)": "'@SUM(A1)", "＝1+1": "'＝1+1",
-		" \t=1": " \t'=1", "\u200b=1": "\u200b'=1", "a;=1;=2": "a;'=1;'=2", `a;"=1`: `a;"'=1`, "a\r=1": "a\n'=1",
+		"\t =1": "\t '=1", "\u200b=1": "\u200b'=1", "a;=1;=2": "a;'=1;'=2", `a;"=1`: `a;"'=1`, "a\r=1": "a\n'=1",
 	} {
 		assert.Equal(t, expected, escapeFormulas(cell))
 	}

@@ -1,18 +1,19 @@
 {{/*
-  Inline styles carry the layout, since some clients drop the style element. Each byte in a recap's
-  markup counts 35 times on a full day, so cells inherit what they can.
+  Inline styles carry the wide layout, since some clients drop the style element. A recap's markup
+  is repeated for every booth, so cells inherit what they can.
 */}}
 
 {{define "label"}}Daily summary{{end}}
 
 {{define "narrowStyles"}}
-  h1{font-size:26px!important;line-height:32px!important}
+  h1{font-size:24px!important;line-height:30px!important}
   .head{display:none!important}
   .stack>tbody>tr>th,.stack>tbody>tr>td{display:block!important;width:auto!important;text-align:left!important}
-  .stack>tbody>tr>td[dir]{text-align:right!important}
+  .stack>tbody>tr>.rtl{text-align:right!important}
   .prices>tbody>tr>th{padding:12px 14px 0!important}
   .prices>tbody>tr>td{padding:0 14px!important;border:0!important}
   .prices>tbody>tr>.moq{padding-bottom:12px!important}
+  .head+tr>th{border:0!important}
   .moq i{display:inline!important}
   .moq .none{display:none!important}
 {{end}}
@@ -32,7 +33,7 @@
     {{range $index, $recap := .}}{{if $index}};{{end}} {{.Title}}, recorded at {{.Time}}{{end}}.
   </p>
 {{end}}
-{{range .Recaps}}{{template "recap" .}}{{end}}
+<div style="padding-top:12px">{{range .Recaps}}{{template "recap" .}}{{end}}</div>
 {{end}}
 
 {{define "footer"}}Sent with Boothnote by {{.BuyerEmail}}. Transcripts, translations and highlights are automatic; confirm prices with the vendor before ordering.{{end}}
@@ -41,33 +42,38 @@
 {{define "priceTable"}}
 <table class="prices stack" width="100%" cellspacing="0" style="border:1px solid #E1E4ED;border-radius:16px;border-collapse:separate">
   <tr class="head" style="color:#565D76;font-size:13px">
-    <th scope="col" align="left" width="25%" style="padding:10px 0 10px 20px;border-radius:15px 0 0;background:#F4F5F9">Vendor</th>
+    <th scope="col" align="left" width="23%" style="padding:10px 0 10px 20px;border-radius:15px 0 0;background:#F4F5F9">Vendor</th>
     <th scope="col" style="padding:10px 0 10px 12px;background:#F4F5F9">
       <table role="presentation" width="100%" cellspacing="0" cellpadding="0" style="color:#565D76;font-size:13px"><tr>
-        <th align="left">Product</th><th align="right">Price</th><th width="66"></th>
+        <th align="left">Product</th><th align="right">Price</th><th width="76"></th>
       </tr></table>
     </th>
-    <th scope="col" align="right" width="18%" style="padding:10px 20px 10px 0;border-radius:0 15px 0 0;background:#F4F5F9">MOQ</th>
+    <th scope="col" align="right" width="19%" style="padding:10px 20px 10px 4px;border-radius:0 15px 0 0;background:#F4F5F9">MOQ</th>
   </tr>
   {{range .}}
+  {{$hasLongPrice := .HasLongPrice}}
   <tr valign="baseline">
     <th align="left" style="padding:14px 0 14px 20px;border-top:1px solid #E1E4ED;font-size:15px">{{.Title}}</th>
     <td style="padding:12px 0 12px 12px;border-top:1px solid #E1E4ED">
       <table width="100%" cellspacing="0" cellpadding="2">
         {{range .Prices}}
         <tr valign="baseline">
-          <td style="padding-left:0">{{.Description}}</td>
+          {{if $hasLongPrice}}
+            <td colspan="2" style="padding-left:0">{{.Description}}</td></tr><tr valign="baseline">
+          {{else}}
+            <td style="padding-left:0">{{.Description}}</td>
+          {{end}}
           <td align="right" nowrap style="color:{{template "priceColor" .}}">
-            <b style="font-size:20px;line-height:26px">{{or .Value "–"}}</b>
+            <b style="font-size:19px;line-height:26px">{{or .Value "–"}}</b>
             {{if .IsUnverified}}<br><small>Unverified</small>{{end}}
           </td>
-          <td width="60" style="color:{{template "priceColor" .}}">{{.Unit}}</td>
+          <td width="70" style="color:{{template "priceColor" .}}">{{.Unit}}</td>
         </tr>
         {{else}}
         <tr valign="baseline">
           <td style="padding-left:0">{{with .Products}}{{index . 0}}{{end}}</td>
           <td align="right" nowrap style="color:#565D76;line-height:26px">No price</td>
-          <td width="60"></td>
+          <td width="70"></td>
         </tr>
         {{end}}
       </table>
@@ -76,7 +82,7 @@
       {{range .MOQs}}
         <div>
           <i style="display:none;font-style:normal">MOQ </i>{{template "moq" .}}
-          {{if and .Value .Description}}<br><small style="color:#565D76">{{.Description}}</small>{{end}}
+          {{if and .Value .Description}}<div style="font-size:12px;line-height:16px;color:#565D76">{{.Description}}</div>{{end}}
         </div>
       {{else}}
         <span class="none">–</span>
@@ -125,8 +131,8 @@
     {{template "fieldLabel" "Action items"}}
     <td>
       {{range .}}
-        <div>
-          {{if .IsDone}}☑&ensp;<s>{{.Text}}</s>{{else}}☐&ensp;<b>{{.Text}}</b>{{end}}
+        <div style="padding-left:22px;text-indent:-22px">
+          {{if .IsDone}}☑&ensp;<s>{{.Text}}</s>{{else}}<span style="color:#80879D">☐</span>&ensp;<b>{{.Text}}</b>{{end}}
           {{with .DueHint}}&ensp;<span style="color:#565D76">{{.}}</span>{{end}}
         </div>
       {{end}}
@@ -134,11 +140,11 @@
   {{end}}
   {{range .Transcripts}}
     {{template "fieldLabel" .Label}}
-    <td{{if .IsSecondary}} lang="{{.LanguageTag}}" style="color:#565D76;line-height:26px"{{end}}{{if .IsRightToLeft}} dir="rtl" align="right"{{end}}>
+    <td{{if .IsSecondary}} lang="{{.LanguageTag}}" style="color:#565D76;line-height:26px"{{end}}{{if .IsRightToLeft}} class="rtl" dir="rtl" align="right"{{end}}>
       {{range $index, $line := .Lines}}{{if $index}}<br>{{end}}{{.}}{{end}}
     </td></tr>
   {{end}}
 </table>
 {{end}}
 
-{{define "fieldLabel"}}<tr valign="baseline"><th align="left" width="112" style="font-size:13px;color:#565D76">{{.}}</th>{{end}}
+{{define "fieldLabel"}}<tr valign="baseline"><th align="left" width="104" style="padding-right:8px;font-size:13px;color:#565D76">{{.}}</th>{{end}}

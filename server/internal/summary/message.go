@@ -16,8 +16,11 @@ import (
 	"boothnote.app/server/internal/report"
 )
 
-// The date and the count must stay visible in a list of subjects.
-const maxSubjectEventLength = 60
+const (
+	// The date and the count must stay visible in a list of subjects.
+	maxSubjectEventLength = 60
+	maxListedEventCount   = 2
+)
 
 var (
 	//go:embed email.html
@@ -147,7 +150,9 @@ func formatIntroduction(ready, unfinished []report.Recap, buyerEmail string, eve
 		introduction += " and " + formatCount(actionItemCount, "action item")
 	}
 	introduction += " from " + buyerEmail
-	if len(events) > 0 {
+	if len(events) > maxListedEventCount {
+		introduction += " at " + formatCount(len(events), "event")
+	} else if len(events) > 0 {
 		introduction += " at " + strings.Join(api.ConvertAll(events, formatInline), " and ")
 	}
 	return introduction + "."

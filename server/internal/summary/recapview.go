@@ -3,8 +3,10 @@ package summary
 import (
 	"cmp"
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
+	"unicode/utf8"
 
 	"golang.org/x/text/unicode/bidi"
 
@@ -16,6 +18,8 @@ import (
 )
 
 const (
+	maxInlinePriceLength = 10
+
 	firstStrongIsolate    = "\u2068"
 	popDirectionalIsolate = "\u2069"
 )
@@ -91,6 +95,13 @@ func newRecapView(recap report.Recap) recapView {
 		ActionItems: api.ConvertAll(recap.ActionItems, newActionItemView),
 		Transcripts: listTranscripts(recap.Recap),
 	}
+}
+
+// HasLongPrice reports whether a price leaves no room for its product on the same line.
+func (v recapView) HasLongPrice() bool {
+	return slices.ContainsFunc(v.Prices, func(price report.Amount) bool {
+		return utf8.RuneCountInString(price.Value) > maxInlinePriceLength
+	})
 }
 
 func newActionItemView(item postgres.ActionItem) actionItemView {
