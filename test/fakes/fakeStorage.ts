@@ -48,9 +48,9 @@ export function openFakeStorage(disk: FakeDisk, name: string): KeyValueStorage {
     getAllKeys: async () => [...values.keys()],
     async getMany(keys) {
       assertBatchSize(keys)
-      return Object.fromEntries(
-        keys.map((key) => [key, values.get(key) ?? null])
-      )
+      const texts: Record<string, string | null> = {}
+      for (const key of keys) texts[key] = values.get(key) ?? null
+      return texts
     },
     async setMany(entries) {
       assertWritable(disk)

@@ -68,50 +68,51 @@ export type MediaEntry = EntryOf<'recaps' | 'cards'>
 
 const zFailureReason = z.object({ code: z.string(), message: z.string() })
 
-function createEntrySchema<C extends Collection>(
-  collection: C,
-  row: z.ZodType,
-  change: z.ZodType
-) {
-  return z.object({
-    version: z.literal(FORMAT_VERSION),
-    collection: z.literal(collection),
-    id: z.string(),
+const zUnsentState = z.object({
+  isNew: z.boolean().optional(),
+  rejection: zFailureReason.optional(),
+  upload: z
+    .object({
+      path: z.string().optional(),
+      nextStep: z.enum(['upload', 'process']),
+      failure: zFailureReason.optional(),
+    })
+    .optional(),
+})
+
+function createSchemas(row: z.ZodType, change: z.ZodType) {
+  return {
     row,
-    isNew: z.boolean().optional(),
-    change: change.optional(),
-    rejection: zFailureReason.optional(),
-    upload: z
-      .object({
-        path: z.string().optional(),
-        nextStep: z.enum(['upload', 'process']),
-        failure: zFailureReason.optional(),
-      })
-      .optional(),
-  })
+    unsentState: zUnsentState.extend({ change: change.optional() }),
+  }
 }
 
 const WITHOUT_ID = { id: true } as const
 
-const zEntry = z.discriminatedUnion('collection', [
-  createEntrySchema('recaps', zRecap, zRecapChange.omit(WITHOUT_ID)),
-  createEntrySchema(
-    'highlights',
-    zHighlight,
-    zHighlightChange.omit(WITHOUT_ID)
-  ),
-  createEntrySchema(
+const SCHEMAS = new Map<unknown, ReturnType<typeof createSchemas>>([
+  ['recaps', createSchemas(zRecap, zRecapChange.omit(WITHOUT_ID))],
+  ['highlights', createSchemas(zHighlight, zHighlightChange.omit(WITHOUT_ID))],
+  [
     'actionItems',
-    zActionItem,
-    zActionItemChange.omit(WITHOUT_ID)
-  ),
-  createEntrySchema('cards', zCard, zCardChange.omit(WITHOUT_ID)),
-  createEntrySchema('settings', zSettings, zSettingsChange),
+    createSchemas(zActionItem, zActionItemChange.omit(WITHOUT_ID)),
+  ],
+  ['cards', createSchemas(zCard, zCardChange.omit(WITHOUT_ID))],
+  ['settings', createSchemas(zSettings, zSettingsChange)],
 ])
 
-/** Returns undefined unless `value` is a valid entry of the current format version. */
+/**
+ * Returns undefined unless `value` is a valid entry of the current format version. It runs for
+ * every record at launch, so the envelope is checked without a schema.
+ */
 export function validateEntry(value: unknown): Entry | undefined {
-  return zEntry.safeParse(value).data as Entry | undefined
+  const entry = value as Entry | null
+  const schemas = SCHEMAS.get(entry?.collection)
+  const isValid =
+    entry?.version === FORMAT_VERSION &&
+    typeof entry.id === 'string' &&
+    schemas?.row.safeParse(entry.row).success &&
+    (!isUnsent(entry) || schemas.unsentState.safeParse(entry).success)
+  return isValid ? entry : undefined
 }
 
 export function createEntry<C extends Collection>(

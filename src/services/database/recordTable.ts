@@ -64,7 +64,7 @@ export async function openRecordTable(
 
     if (!isItemEntry(entry)) return
     const items = itemsByRecapId.get(entry.row.recapId)
-    const index = items?.findIndex((item) => item === replacedEntry) ?? -1
+    const index = items?.indexOf(replacedEntry as ItemEntry) ?? -1
     if (!items) itemsByRecapId.set(entry.row.recapId, [entry])
     else if (index === -1) items.push(entry)
     else items[index] = entry

@@ -7,6 +7,7 @@ import {
   createItemTombstone,
   isDeleted,
   isDeletionPending,
+  isItemEntry,
   isMediaEntry,
 } from '../database/entry'
 import type { Collection, Entry, Rows } from '../database/entry'
@@ -39,7 +40,11 @@ function findDifferences(
 }
 
 /** Puts the server's row under the pending change. Returns `entry` itself if nothing changes. */
-export function mergeRow(entry: Entry, row: Rows[Collection]): Entry {
+export function mergeRow(entry: Entry, serverRow: Rows[Collection]): Entry {
+  // The server's tombstone of an item that it never stored names no recap.
+  const row = isItemEntry(entry)
+    ? { ...serverRow, recapId: entry.row.recapId }
+    : serverRow
   const storedEntry = createEntry(entry.collection, entry.id, row)
   // Deleting a recap or card is final, so its change and upload are dropped.
   if (isMediaEntry(storedEntry) && storedEntry.row.deleted) return storedEntry
@@ -74,7 +79,9 @@ export function mergePushResult(
     const { code, message } = error ?? UNEXPLAINED_REJECTION
     return { ...entry, rejection: { code, message } }
   }
-  const row = record ?? ({ ...entry.row, ...entry.change } as Rows[Collection])
+  const row = record
+    ? entry.row
+    : ({ ...entry.row, ...entry.change } as Rows[Collection])
   return {
     ...createEntry(entry.collection, entry.id, row),
     upload: entry.upload,

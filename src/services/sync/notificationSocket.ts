@@ -49,7 +49,7 @@ export function createNotificationSocket(
 
   function scheduleReconnection(): void {
     disconnect()
-    failureCount += 1
+    if (isOnline()) failureCount += 1
     timer.schedule(
       () => {
         // This keeps statuses current on a network that blocks WebSockets.

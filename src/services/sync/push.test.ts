@@ -50,6 +50,20 @@ describe('a push', () => {
     ])
   })
 
+  it('is repeated within seconds of reconnecting, however many failed offline', async () => {
+    const { account, api, device } = await openTestAccount({ recaps: [recap] })
+    await account.database.updateRecap('a', { booth: 'C3' })
+    await advanceTime(600_000)
+    api.handle('POST /sync', () => 'drop')
+    device.network.setOnline(true)
+    await advanceTime()
+
+    api.handle('POST /sync', () => undefined)
+    await advanceTime(8000)
+
+    expect(api.rows.recaps.get('a')?.booth).toBe('C3')
+  })
+
   it('holds at most 100 records', async () => {
     const recaps = Array.from({ length: 130 }, () => buildRecap())
     const { account, api, device } = await openTestAccount({ recaps })

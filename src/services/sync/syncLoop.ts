@@ -76,8 +76,9 @@ export function createSyncLoop(dependencies: Dependencies): SyncLoop {
       store.setState({ isSyncing: false, lastFailure })
       if (!isStopped) {
         if (!(cause instanceof RequestError)) crashReporter.reportError(cause)
-        failureCount += 1
         const { isOnline } = store.getState()
+        // Failures without a network must not lengthen the backoff after it returns.
+        if (isOnline) failureCount += 1
         retryTimer.schedule(
           requestSync,
           getBackoffDelayMs(failureCount, isOnline)
