@@ -1,6 +1,7 @@
 export * from './ActionPanel'
 export * from './Banner'
 export { Button } from './Button'
+export * from './Calendar'
 export * from './Checkbox'
 export * from './EmptyState'
 export * from './ErrorBoundary'
