@@ -2,7 +2,12 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
-import { ACTION_PANEL_CLEARANCE, Banner, Divider } from '@/components'
+import {
+  ACTION_PANEL_CLEARANCE,
+  Banner,
+  Divider,
+  useBottomInset,
+} from '@/components'
 import {
   PLAYBACK_BAR_HEIGHT,
   PlaybackBar,
@@ -50,6 +55,9 @@ export function RecapDetail({
   useStatusFeedback(recap)
   const isShowingResults = hasResults(recap)
   const hasPanel = isJustRecorded && recap.status !== 'failed'
+  // Without a footer the content scrolls under the home bar.
+  const bottomInset = useBottomInset()
+  const overhang = recap.status === 'failed' ? 0 : bottomInset
   const dockOffset = hasPanel ? ACTION_PANEL_CLEARANCE - spacing.xl : spacing.xs
 
   return (
@@ -61,6 +69,7 @@ export function RecapDetail({
           testID="recap-detail-scroll"
           scrollEventThrottle={16}
           onScroll={scroll.handleScroll}
+          style={{ marginBottom: -overhang }}
           contentContainerStyle={styles.grow}
         >
           <View
@@ -68,7 +77,10 @@ export function RecapDetail({
             collapsable={false}
             style={[
               styles.content,
-              { paddingBottom: dockOffset + PLAYBACK_BAR_HEIGHT + spacing.xl },
+              {
+                paddingBottom:
+                  overhang + dockOffset + PLAYBACK_BAR_HEIGHT + spacing.xl,
+              },
             ]}
           >
             <View
@@ -87,7 +99,11 @@ export function RecapDetail({
                 />
               )}
               {isShowingResults && (
-                <HighlightsSection recap={recap} selection={selection} />
+                <HighlightsSection
+                  recap={recap}
+                  playback={playback}
+                  selection={selection}
+                />
               )}
             </View>
             {isShowingResults ? (
@@ -133,6 +149,7 @@ export function RecapDetail({
         <HighlightSheet
           recap={recap}
           highlight={selection.editedHighlight}
+          playback={playback}
           onClose={() => selection.editHighlight(null)}
         />
       )}

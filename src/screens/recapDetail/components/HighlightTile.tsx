@@ -2,15 +2,18 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { Icon, Text } from '@/components'
+import { Icon, Span, Text } from '@/components'
 import { useHighlightAppearance } from '@/features/recaps/components/highlightAppearance'
 import { getAmountSubject } from '@/features/recaps/highlights'
 import type { AmountHighlight } from '@/features/recaps/highlights'
 import { useRecapText } from '@/features/recaps/useRecapText'
-import { radii, spacing } from '@/theme'
+import { radii, spacing, typography } from '@/theme'
+import type { Tone } from '@/theme'
 
 import type { HighlightSelection } from '../hooks/useHighlightSelection'
 import { HighlightButton } from './HighlightButton'
+
+const MAX_DISPLAY_SIZE_LENGTH = 4
 
 interface HighlightTileProps {
   highlight: AmountHighlight
@@ -59,14 +62,7 @@ export function HighlightTile({
       </View>
       <View style={styles.valueLine}>
         <View style={styles.value}>
-          <Text
-            variant="display"
-            tone={tone}
-            isTabular
-            style={styles.shrinking}
-          >
-            {amount}
-          </Text>
+          <Amount text={amount} tone={tone} />
           <Text
             variant="label"
             weight="medium"
@@ -89,6 +85,31 @@ export function HighlightTile({
   )
 }
 
+/** A currency's letters, as in "US$" or "IDR", and long numbers are set smaller, to fit half a row. */
+function Amount({ text, tone }: { text: string; tone: Tone }) {
+  const parts = text.split(/([A-Za-z]+)/)
+  const isLong =
+    text.replace(/[A-Za-z\s]/g, '').length > MAX_DISPLAY_SIZE_LENGTH
+  return (
+    <Text
+      variant="display"
+      tone={tone}
+      isTabular
+      style={[styles.shrinking, isLong && styles.longAmount]}
+    >
+      {parts.map((part, index) =>
+        index % 2 === 0 ? (
+          part
+        ) : (
+          <Span key={index} style={styles.currencyLetters}>
+            {part}
+          </Span>
+        )
+      )}
+    </Text>
+  )
+}
+
 const styles = StyleSheet.create({
   // Two tiles share a row, unless the content of one needs more than half of it.
   tile: {
@@ -100,7 +121,7 @@ const styles = StyleSheet.create({
     paddingTop: 10,
     paddingBottom: 9,
     paddingLeft: 14,
-    paddingRight: 10,
+    paddingRight: spacing.md,
     borderRadius: radii.card,
   },
   fullWidth: { width: '100%' },
@@ -118,5 +139,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
   },
   shrinking: { flexShrink: 1 },
+  longAmount: { fontSize: typography.title.fontSize },
+  currencyLetters: { fontSize: typography.label.fontSize, letterSpacing: 0 },
   warning: { marginTop: spacing.xs, marginBottom: spacing.xxs },
 })

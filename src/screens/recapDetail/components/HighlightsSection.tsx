@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { SectionHeader, Text, TextButton } from '@/components'
 import { HighlightChip } from '@/features/recaps/components/HighlightChip'
 import { hasAmount, orderHighlights } from '@/features/recaps/highlights'
+import type { Playback } from '@/features/recaps/playback'
 import type { RecapView } from '@/services/records'
 import { spacing } from '@/theme'
 
@@ -17,11 +18,13 @@ import { HighlightTile } from './HighlightTile'
 
 interface HighlightsSectionProps {
   recap: RecapView
+  playback: Playback
   selection: HighlightSelection
 }
 
 export function HighlightsSection({
   recap,
+  playback,
   selection,
 }: HighlightsSectionProps): ReactElement {
   const { t } = useTranslation('recapDetail')
@@ -104,6 +107,7 @@ export function HighlightsSection({
         <HighlightSheet
           recap={recap}
           highlight={null}
+          playback={playback}
           onClose={() => setOpenSheet(null)}
         />
       )}

@@ -42,22 +42,25 @@ export function RecapHeader({ recap }: { recap: RecapView }): ReactElement {
           onPress={() => setEditedField('event')}
           style={styles.pill}
         />
-        <Pill
-          icon="store"
-          label={
-            recap.booth ? getBoothLabel(recap.booth) : t('details.addBooth')
-          }
-          onPress={() => setEditedField('booth')}
-          style={styles.pill}
-        />
-        <IconButton
-          icon="pencil"
-          variant="secondary"
-          size={36}
-          iconSize={16}
-          label={t('details.edit')}
-          onPress={() => setEditedField('vendorName')}
-        />
+        {/* Grouped, so that the pencil never wraps onto a line of its own. */}
+        <View style={styles.lastPill}>
+          <Pill
+            icon="store"
+            label={
+              recap.booth ? getBoothLabel(recap.booth) : t('details.addBooth')
+            }
+            onPress={() => setEditedField('booth')}
+            style={styles.pill}
+          />
+          <IconButton
+            icon="pencil"
+            variant="secondary"
+            size={36}
+            iconSize={16}
+            label={t('details.edit')}
+            onPress={() => setEditedField('vendorName')}
+          />
+        </View>
       </View>
       {editedField && (
         <DetailsSheet
@@ -78,6 +81,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
+  },
+  lastPill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    maxWidth: '100%',
   },
   pill: { maxWidth: '100%' },
 })

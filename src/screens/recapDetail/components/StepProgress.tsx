@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useSafeAreaFrame } from 'react-native-safe-area-context'
 
 import { Pulse, Text } from '@/components'
 import { PROCESSING_STEPS } from '@/features/recaps/processing'
 import type { StatusPhase } from '@/features/recaps/processing'
 import { createThemedStyles, radii, spacing } from '@/theme'
+
+const MIN_WIDTH_FOR_LABELS = 350
 
 interface StepProgressProps {
   completedStepCount: number
@@ -20,6 +23,7 @@ export function StepProgress({
 }: StepProgressProps): ReactElement {
   const { t } = useTranslation('recaps')
   const styles = useStyles()
+  const hasLabels = useSafeAreaFrame().width >= MIN_WIDTH_FOR_LABELS
   const currentTone = phase === 'failed' ? 'warning' : 'accent'
 
   return (
@@ -43,15 +47,17 @@ export function StepProgress({
                 <Pulse style={[styles.partial, styles.active]} />
               )}
             </View>
-            <Text
-              variant="tab"
-              weight={isCurrent ? 'semibold' : 'medium'}
-              tone={isCurrent ? currentTone : inactiveTone}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1}
-            >
-              {t(`status.${step}`)}
-            </Text>
+            {hasLabels && (
+              <Text
+                variant="tab"
+                weight={isCurrent ? 'semibold' : 'medium'}
+                tone={isCurrent ? currentTone : inactiveTone}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1}
+              >
+                {t(`status.${step}`)}
+              </Text>
+            )}
           </View>
         )
       })}
@@ -59,15 +65,18 @@ export function StepProgress({
   )
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   steps: { flexDirection: 'row', gap: spacing.xs },
-  step: { flex: 1, gap: spacing.sm },
+  // Nearly equal widths, from which a long label can take a little more.
+  step: { flexGrow: 1, flexShrink: 1, minWidth: '22%', gap: spacing.sm },
   track: {
     height: 6,
     borderRadius: radii.pill,
     backgroundColor: colors.bg.base,
   },
-  queuedTrack: { backgroundColor: colors.border.default },
+  queuedTrack: {
+    backgroundColor: isDark ? colors.bg.base : colors.border.default,
+  },
   partial: { width: '50%', height: '100%', borderRadius: radii.pill },
   active: { backgroundColor: colors.accent.solid },
   stopped: { backgroundColor: colors.fg.muted },

@@ -4,29 +4,39 @@ import { View } from 'react-native'
 
 import type { Highlight } from '@/api/generated'
 import { Banner, Icon, MarkedText, Text } from '@/components'
+import { PlaybackBar } from '@/features/recaps/components/PlaybackBar'
+import type { Playback } from '@/features/recaps/playback'
+import { getEnglishField } from '@/features/recaps/processing'
 import { extractSentence, findSourceRange } from '@/features/recaps/sourceQuote'
+import type { RecapView } from '@/services/records'
 import { createThemedStyles, radii, spacing } from '@/theme'
 
 interface HighlightEvidenceProps {
   highlight: Highlight
-  transcript: string
+  recap: RecapView
+  playback: Playback
 }
 
-/** The sentence that supports `highlight`, or the warning that its amount has none. */
+/** The sentence that supports `highlight`, or else a warning and the audio to check it against. */
 export function HighlightEvidence({
   highlight,
-  transcript,
+  recap,
+  playback,
 }: HighlightEvidenceProps): ReactElement | null {
   const { t } = useTranslation('recapDetail')
   const styles = useStyles()
   if (!highlight.amountVerified) {
     return (
-      <Banner
-        title={t('highlightForm.unverifiedTitle')}
-        message={t('highlightForm.unverifiedMessage')}
-      />
+      <>
+        <Banner
+          title={t('highlightForm.unverifiedTitle')}
+          message={t('highlightForm.unverifiedMessage')}
+        />
+        <PlaybackBar recap={recap} playback={playback} />
+      </>
     )
   }
+  const transcript = recap[getEnglishField(recap)] ?? ''
   const sourceRange = findSourceRange(transcript, highlight)
   if (!sourceRange) return null
 

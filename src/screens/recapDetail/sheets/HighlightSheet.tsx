@@ -12,7 +12,7 @@ import {
   validateHighlightForm,
 } from '@/features/recaps/highlightForm'
 import { isAmountKind } from '@/features/recaps/highlights'
-import { getEnglishField } from '@/features/recaps/processing'
+import type { Playback } from '@/features/recaps/playback'
 import { selectChangedFields } from '@/features/recaps/textFields'
 import { useRecapText } from '@/features/recaps/useRecapText'
 import { useFormatters } from '@/i18n'
@@ -32,6 +32,7 @@ interface HighlightSheetProps {
   recap: RecapView
   /** Null adds a highlight. */
   highlight: Highlight | null
+  playback: Playback
   onClose(): void
 }
 
@@ -45,6 +46,7 @@ function createBlankPrice(recap: RecapView): HighlightFields {
 export function HighlightSheet({
   recap,
   highlight,
+  playback,
   onClose,
 }: HighlightSheetProps): ReactElement {
   const { t } = useTranslation('recapDetail')
@@ -146,7 +148,8 @@ export function HighlightSheet({
         {highlight && (
           <HighlightEvidence
             highlight={highlight}
-            transcript={recap[getEnglishField(recap)] ?? ''}
+            recap={recap}
+            playback={playback}
           />
         )}
       </BottomSheet>
