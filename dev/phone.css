@@ -54,18 +54,22 @@ body * {
   visibility: hidden;
 }
 
+/* The masks cut the time and the icons out of a black or white layer that opposes the screen. */
 .status-bar {
+  --connection: url('./assets/status-online.svg');
+
   position: fixed;
   inset: 0 0 auto;
   z-index: 100000;
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  padding: 0 9%;
-  color: white;
-  font: 15px Inter-SemiBold;
-  mix-blend-mode: difference;
+  backdrop-filter: grayscale(1) contrast(100) invert(1);
+  mask:
+    url('./assets/status-time.svg') 11% center no-repeat,
+    var(--connection) 91% center no-repeat;
   pointer-events: none;
+}
+
+.status-bar[data-airplane-mode='true'] {
+  --connection: url('./assets/status-airplane.svg');
 }
 
 @media (min-width: 800px) {
@@ -85,8 +89,4 @@ body * {
       0 0 0 1px #8886,
       0 20px 60px #12152b30;
   }
-}
-
-.status-bar-time::before {
-  content: '14:40';
 }

@@ -7,7 +7,6 @@ import {
   SafeAreaFrameContext,
   SafeAreaInsetsContext,
 } from 'react-native-safe-area-context'
-import { Lucide } from '@react-native-vector-icons/lucide/static'
 import { createPortal } from 'react-dom'
 import { useStore } from 'zustand'
 
@@ -43,17 +42,11 @@ export function PreviewSafeArea({ children }: PropsWithChildren): ReactNode {
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
       <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
       {createPortal(
-        <div className="status-bar" style={{ height: insets.top }} aria-hidden>
-          <span className="status-bar-time" />
-          <span>
-            <Lucide
-              name={isAirplaneMode ? 'plane' : 'wifi'}
-              size={17}
-              color="white"
-            />{' '}
-            <Lucide name="battery-full" size={17} color="white" />
-          </span>
-        </div>,
+        <div
+          className="status-bar"
+          data-airplane-mode={isAirplaneMode}
+          style={{ height: insets.top }}
+        />,
         document.body
       )}
     </SafeAreaFrameContext>
