@@ -16,10 +16,12 @@ const env = {
 }
 
 function findDevelopmentSources(sourceMapPath: string): string[] {
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as {
-    sources: string[]
+  // Metro writes an index map, with one section per module.
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as {
+    sections: { map: { sources: string[] } }[]
   }
-  return sources
+  return sections
+    .flatMap(({ map }) => map.sources)
     .map((source) => relative('.', source).replaceAll('\\', '/'))
     .filter((source) =>
       /^(dev|test)\/|^src\/.*(\.test\.|\/fixtures\/)/.test(source)
