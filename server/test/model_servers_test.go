@@ -6,7 +6,6 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"os/exec"
-	"path/filepath"
 	"sync"
 	"testing"
 
@@ -16,6 +15,7 @@ import (
 	"boothnote.app/server/internal/api"
 	"boothnote.app/server/internal/samples"
 	"boothnote.app/server/test/modeltest"
+	"boothnote.app/server/test/serverprocess"
 )
 
 const (
@@ -23,12 +23,11 @@ const (
 	recordedTranslation = "The sapphire costs 28 dollars per carat, and the minimum order is fifty carats."
 )
 
-func buildProductionBinary(t *testing.T) string {
+func buildProductionBinary(t *testing.T) serverprocess.Binary {
 	t.Helper()
-	binaryPath := filepath.Join(t.TempDir(), "boothnote")
-	output, err := exec.CommandContext(t.Context(), "go", "build", "-o", binaryPath, "../cmd/boothnote").CombinedOutput()
-	require.NoError(t, err, "%s", output)
-	return binaryPath
+	binary, err := serverprocess.Build(t.Context(), t.TempDir())
+	require.NoError(t, err)
+	return binary
 }
 
 // startRecordedModelServer returns the URL of a server that transcribes one request at a time, as
@@ -73,18 +72,18 @@ func startRecordedModelServer(t *testing.T, unavailableCount int) string {
 	return server.URL
 }
 
-func startProductionChain(t *testing.T, binaryPath, modelURL string) *chainFixture {
+func startProductionChain(t *testing.T, binary serverprocess.Binary, modelURL string) *chainFixture {
 	t.Helper()
 	chain := startChain(t)
 	chain.server.Stop()
-	chain.launchServerProcess(binaryPath, modelURL)
+	chain.launchServerProcess(binary, modelURL)
 	return chain
 }
 
 // runModelCommand sets only the variables of the given prefixes, so the command has no database.
-func runModelCommand(t *testing.T, binaryPath, name, modelURL string, prefixes ...string) (string, error) {
+func runModelCommand(t *testing.T, binary serverprocess.Binary, name, modelURL string, prefixes ...string) (string, error) {
 	t.Helper()
-	command := exec.CommandContext(t.Context(), binaryPath, name)
+	command := exec.CommandContext(t.Context(), string(binary), name)
 	for _, prefix := range prefixes {
 		command.Env = append(command.Env, prefix+"BASE_URL="+modelURL+"/v1", prefix+"MODEL=test")
 	}
@@ -94,11 +93,11 @@ func runModelCommand(t *testing.T, binaryPath, name, modelURL string, prefixes .
 
 func TestProductionBinaryWithRecordedModelServers(t *testing.T) {
 	t.Parallel()
-	binaryPath := buildProductionBinary(t)
+	binary := buildProductionBinary(t)
 
 	t.Run("a recording becomes ready with a verified price", func(t *testing.T) {
 		t.Parallel()
-		chain := startProductionChain(t, binaryPath, startRecordedModelServer(t, 0))
+		chain := startProductionChain(t, binary, startRecordedModelServer(t, 0))
 
 		actual := chain.processRecap(nil)
 
@@ -111,7 +110,7 @@ func TestProductionBinaryWithRecordedModelServers(t *testing.T) {
 
 	t.Run("a card image becomes ready without its fax number", func(t *testing.T) {
 		t.Parallel()
-		chain := startProductionChain(t, binaryPath, startRecordedModelServer(t, 0))
+		chain := startProductionChain(t, binary, startRecordedModelServer(t, 0))
 
 		actual := chain.waitForCard(chain.startCard(nil), api.CardStatusReady)
 
@@ -121,7 +120,7 @@ func TestProductionBinaryWithRecordedModelServers(t *testing.T) {
 	t.Run("35 recaps at once finish behind a speech server that is restarting", func(t *testing.T) {
 		t.Parallel()
 		const recapCount, unavailableCount = 35, 9
-		chain := startProductionChain(t, binaryPath, startRecordedModelServer(t, unavailableCount))
+		chain := startProductionChain(t, binary, startRecordedModelServer(t, unavailableCount))
 		var recapIDs []string
 		for range recapCount {
 			recapIDs = append(recapIDs, chain.uploadRecap(nil))
@@ -140,7 +139,7 @@ func TestProductionBinaryWithRecordedModelServers(t *testing.T) {
 	t.Run("check-models passes for servers that work", func(t *testing.T) {
 		t.Parallel()
 
-		actual, err := runModelCommand(t, binaryPath, "check-models", startRecordedModelServer(t, 0), "TRANSCRIPTION_", "CHAT_", "VISION_")
+		actual, err := runModelCommand(t, binary, "check-models", startRecordedModelServer(t, 0), "TRANSCRIPTION_", "CHAT_", "VISION_")
 
 		require.NoError(t, err, actual)
 		assert.Regexp(t, `^speech +ok.*\ntranslation +ok.*\nextraction +ok.*\nvision +ok.*\n$`, actual)
@@ -149,7 +148,7 @@ func TestProductionBinaryWithRecordedModelServers(t *testing.T) {
 	t.Run("check-models names a server that is down and checks the others", func(t *testing.T) {
 		t.Parallel()
 
-		actual, err := runModelCommand(t, binaryPath, "check-models", startRecordedModelServer(t, 1), "TRANSCRIPTION_", "CHAT_", "VISION_")
+		actual, err := runModelCommand(t, binary, "check-models", startRecordedModelServer(t, 1), "TRANSCRIPTION_", "CHAT_", "VISION_")
 
 		require.EqualError(t, err, "exit status 1")
 		assert.Regexp(t, `(?s)^speech +FAILED.*status 503.*vision +ok.*failed checks: speech\n$`, actual)
@@ -158,7 +157,7 @@ func TestProductionBinaryWithRecordedModelServers(t *testing.T) {
 	t.Run("evaluate needs only the text model", func(t *testing.T) {
 		t.Parallel()
 
-		actual, err := runModelCommand(t, binaryPath, "evaluate", startRecordedModelServer(t, 0), "CHAT_")
+		actual, err := runModelCommand(t, binary, "evaluate", startRecordedModelServer(t, 0), "CHAT_")
 
 		require.NoError(t, err, actual)
 		assert.Regexp(t, `Price +4.2% \(1/24\) +2.9% \(1/34\)`, actual)

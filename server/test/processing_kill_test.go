@@ -1,15 +1,11 @@
 package test
 
 import (
-	"bufio"
 	"bytes"
 	"encoding/json"
 	"io"
 	"net/http"
 	"net/http/httptest"
-	"os"
-	"os/exec"
-	"path/filepath"
 	"strconv"
 	"strings"
 	"sync"
@@ -21,6 +17,7 @@ import (
 	"boothnote.app/server/internal/api"
 	"boothnote.app/server/internal/samples"
 	"boothnote.app/server/test/apitest"
+	"boothnote.app/server/test/serverprocess"
 )
 
 const killedRecapCount = 3
@@ -64,44 +61,32 @@ func (s *stallingModelServer) ServeHTTP(writer http.ResponseWriter, request *htt
 }
 
 // launchServerProcess runs the production binary on the fixture's data and points the client at it.
-func (f *chainFixture) launchServerProcess(binaryPath, modelURL string) (kill func()) {
+func (f *chainFixture) launchServerProcess(binary serverprocess.Binary, modelURL string) (kill func()) {
 	f.t.Helper()
-	process := exec.CommandContext(f.t.Context(), binaryPath, "serve")
-	process.Env = append(os.Environ(),
-		"DATABASE_URL="+f.server.DatabaseURL, "MEDIA_DIRECTORY="+f.server.MediaDirectory, "HTTP_ADDRESS=127.0.0.1:0",
-		"JWT_SECRET="+apitest.JWTSecret, "SMTP_HOST=127.0.0.1", "SMTP_FROM=server@example.com",
-		"SMTP_PORT="+strconv.Itoa(f.server.SMTP.MailConfig().Port))
+	environment := append(serverprocess.BuildEnvironment(f.server.DatabaseURL, f.server.MediaDirectory), "JWT_SECRET="+apitest.JWTSecret)
 	for _, prefix := range []string{"TRANSCRIPTION_", "CHAT_", "VISION_"} {
-		process.Env = append(process.Env,
-			prefix+"BASE_URL="+modelURL+"/v1", prefix+"MODEL=test", prefix+"CONCURRENCY="+strconv.Itoa(killedRecapCount))
+		environment = append(environment, prefix+"BASE_URL="+modelURL+"/v1", prefix+"CONCURRENCY="+strconv.Itoa(killedRecapCount))
 	}
-	process.Stderr = f.t.Output()
-	stdout, err := process.StdoutPipe()
+	process, err := binary.Serve(environment)
 	require.NoError(f.t, err)
-	require.NoError(f.t, process.Start())
 	kill = sync.OnceFunc(func() {
-		_ = process.Process.Kill()
-		_ = process.Wait() // Reports the SIGKILL.
+		_ = process.Command.Process.Kill()
+		_ = process.Command.Wait() // Reports the SIGKILL.
 	})
 	f.t.Cleanup(kill)
-
-	line, err := bufio.NewReader(stdout).ReadString('\n')
-	require.NoError(f.t, err)
-	f.server.URL = strings.TrimSpace(strings.TrimPrefix(line, "listening on "))
+	f.server.URL = process.URL
 	return kill
 }
 
 func TestRecapsSurviveAServerKilledInEachStep(t *testing.T) {
 	t.Parallel()
-	binaryPath := filepath.Join(t.TempDir(), "boothnote")
-	buildOutput, err := exec.CommandContext(t.Context(), "go", "build", "-o", binaryPath, "../cmd/boothnote").CombinedOutput()
-	require.NoError(t, err, "%s", buildOutput)
+	binary := buildProductionBinary(t)
 	models := &stallingModelServer{sample: samples.LoadRecaps()[0], requestCounts: map[api.RecapStatus]int{}}
 	modelServer := httptest.NewServer(models)
 	t.Cleanup(modelServer.Close)
 	chain := startChain(t)
 	chain.server.Stop()
-	kill := chain.launchServerProcess(binaryPath, modelServer.URL)
+	kill := chain.launchServerProcess(binary, modelServer.URL)
 	var recapIDs []string
 	for range killedRecapCount {
 		recapIDs = append(recapIDs, chain.startRecap(nil))
@@ -111,7 +96,7 @@ func TestRecapsSurviveAServerKilledInEachStep(t *testing.T) {
 		apitest.WaitUntil(t, "every recap is "+string(step), func() bool { return models.getRequestCount(step) == killedRecapCount })
 		kill()
 		chain.expireLeases()
-		kill = chain.launchServerProcess(binaryPath, modelServer.URL)
+		kill = chain.launchServerProcess(binary, modelServer.URL)
 	}
 
 	for _, recapID := range recapIDs {
