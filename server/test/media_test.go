@@ -8,10 +8,12 @@ import (
 	"image/png"
 	"io"
 	"io/fs"
+	"net"
 	"net/http"
 	"os"
 	"path/filepath"
 	"slices"
+	"strings"
 	"sync"
 	"testing"
 
@@ -207,8 +209,9 @@ func (callback callbackReader) Read([]byte) (int, error) {
 	return 0, io.EOF
 }
 
-// uploadWithInterruption calls interrupt after the first half of the audio is sent.
+// uploadWithInterruption calls interrupt while the server is reading the audio.
 func uploadWithInterruption(client *apitest.Client, key string, interrupt func()) apitest.Response {
+	client.Header.Set("Expect", "100-continue")
 	half := len(samples.SpeechAudio) / 2
 	body := io.MultiReader(bytes.NewReader(samples.SpeechAudio[:half]), callbackReader(interrupt), bytes.NewReader(samples.SpeechAudio[half:]))
 	return client.Send(http.MethodPut, "/media/"+key, body)
@@ -247,4 +250,18 @@ func TestSimultaneousUploadsAndDeletionsLeaveNoFile(t *testing.T) {
 	requests.Wait()
 
 	waitUntilMediaIsPurged(t, server)
+}
+
+func TestShutdownFinishesUploadInProgress(t *testing.T) {
+	server, client := startSyncClient(t)
+
+	actual := uploadWithInterruption(client, client.CreateRecap(nil)+".aac", func() {
+		go server.Stop()
+		apitest.WaitUntil(t, "the server refuses new connections", func() bool {
+			connection, err := net.Dial("tcp", strings.TrimPrefix(server.URL, "http://"))
+			return err != nil || connection.Close() != nil
+		})
+	})
+
+	actual.RequireStatus(http.StatusOK)
 }

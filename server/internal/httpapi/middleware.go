@@ -22,8 +22,9 @@ const (
 	maxMediaBytes   = 10 * megabyte
 	requestTimeout  = 30 * time.Second
 	transferTimeout = 10 * time.Minute
-	// errorWriteTimeout leaves time to report a request's timeout to its client.
-	errorWriteTimeout = 5 * time.Second
+	// deadlineMargin orders a request's deadlines: the context ends first, then reading, and
+	// writing last, so that the timeout can still be reported to the client.
+	deadlineMargin = 2 * time.Second
 )
 
 // publicRoutes need no access token. Every other route does.
@@ -84,8 +85,8 @@ func limitRequest(next http.Handler) http.Handler {
 		deadline := time.Now().Add(timeout)
 		controller := http.NewResponseController(w)
 		// These fail only on a closed connection, which the next read or write reports.
-		_ = controller.SetReadDeadline(deadline)
-		_ = controller.SetWriteDeadline(deadline.Add(errorWriteTimeout))
+		_ = controller.SetReadDeadline(deadline.Add(deadlineMargin))
+		_ = controller.SetWriteDeadline(deadline.Add(2 * deadlineMargin))
 		ctx, cancel := context.WithDeadline(r.Context(), deadline)
 		defer cancel()
 

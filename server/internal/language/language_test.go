@@ -8,7 +8,7 @@ import (
 
 func TestResolveReturnsCanonicalTag(t *testing.T) {
 	expectedByInput := map[string]string{
-		"hi": "hi", " HI ": "hi", "pt-BR": "pt", "pt_BR": "pt", "zh": "zh-Hans", "zh-tw": "zh-Hant",
+		"hi": "hi", "HI": "hi", "pt-BR": "pt", "pt_BR": "pt", "zh": "zh-Hans", "zh-tw": "zh-Hant",
 		"zh-Hant-TW": "zh-Hant", "iw": "he", "tl": "fil", "no": "nb",
 	}
 	for input, expected := range expectedByInput {

@@ -103,7 +103,7 @@ func StartServerOn(t *testing.T, databaseURL, mediaDirectory string, options ...
 	ctx, cancel := context.WithCancel(context.Background())
 	runResult := make(chan error, 1)
 	go func() { runResult <- application.Run(ctx, listener) }()
-	httpClient := &http.Client{Transport: &http.Transport{}, Timeout: Timeout}
+	httpClient := newHTTPClient()
 	server := &Server{
 		URL:            "http://" + listener.Addr().String(),
 		DatabaseURL:    databaseURL,
@@ -136,7 +136,7 @@ func WaitUntil(t *testing.T, description string, condition func() bool) {
 
 // ConnectTo returns a Server for one that runs in another process. Only its URL is set.
 func ConnectTo(t *testing.T, serverURL string) *Server {
-	httpClient := &http.Client{Transport: &http.Transport{}, Timeout: Timeout}
+	httpClient := newHTTPClient()
 	t.Cleanup(httpClient.CloseIdleConnections)
 	return &Server{URL: serverURL, t: t, httpClient: httpClient}
 }
@@ -146,4 +146,8 @@ func (s *Server) ForSubtest(t *testing.T) *Server {
 	view := *s
 	view.t = t
 	return &view
+}
+
+func newHTTPClient() *http.Client {
+	return &http.Client{Transport: &http.Transport{ExpectContinueTimeout: Timeout}, Timeout: Timeout}
 }

@@ -36,7 +36,7 @@ func TestMain(m *testing.M) {
 
 func createEnvironment(t *testing.T) []string {
 	t.Helper()
-	return serverprocess.BuildEnvironment(testdb.CreateForTest(t), t.TempDir())
+	return serverprocess.BuildEnvironment(testdb.LimitPool(testdb.CreateForTest(t)), t.TempDir())
 }
 
 func createMigratedEnvironment(t *testing.T) []string {

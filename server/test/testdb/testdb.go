@@ -18,8 +18,13 @@ import (
 	"boothnote.app/server/internal/postgres"
 )
 
-// Parallel tests share PostgreSQL's default of 100 connections.
-const poolParameter = "pool_max_conns=4"
+// These keep parallel tests within PostgreSQL's default of 100 connections, on any number of cores.
+const (
+	poolParameter    = "pool_max_conns=4"
+	maxDatabaseCount = 4
+)
+
+var databaseSemaphore = make(chan struct{}, maxDatabaseCount)
 
 // Database is an empty database with a unique name.
 type Database struct {
@@ -47,6 +52,8 @@ func (d Database) Drop(ctx context.Context) error {
 // CreateForTest returns the URL of an empty database that is dropped when the test ends.
 func CreateForTest(t *testing.T) string {
 	t.Helper()
+	databaseSemaphore <- struct{}{}
+	t.Cleanup(func() { <-databaseSemaphore })
 	database, err := Create(t.Context())
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, database.Drop(context.Background())) })
@@ -56,15 +63,19 @@ func CreateForTest(t *testing.T) string {
 // Open migrates the database at databaseURL and returns a small pool that closes when the test ends.
 func Open(t *testing.T, databaseURL string) *postgres.Database {
 	t.Helper()
-	separator := "?"
-	if strings.Contains(databaseURL, "?") {
-		separator = "&"
-	}
-	database, err := postgres.Open(t.Context(), databaseURL+separator+poolParameter)
+	database, err := postgres.Open(t.Context(), LimitPool(databaseURL))
 	require.NoError(t, err)
 	t.Cleanup(database.Pool.Close)
 	require.NoError(t, database.Migrate(t.Context()))
 	return database
+}
+
+// LimitPool returns databaseURL with a small pool size, a parameter that only pgxpool accepts.
+func LimitPool(databaseURL string) string {
+	if strings.Contains(databaseURL, "?") {
+		return databaseURL + "&" + poolParameter
+	}
+	return databaseURL + "?" + poolParameter
 }
 
 func getServerURL() string {
