@@ -104,6 +104,20 @@ test('settings after a failed sync', async ({
   await capture('settings-sync-failed')
 })
 
+test('expired session', async ({ page, phone, capture }) => {
+  await phone.openSignedIn()
+  await page.route('**/api/auth/refresh', (route) =>
+    route.fulfill({
+      status: 401,
+      json: { code: 'session_expired', message: 'Expired.' },
+    })
+  )
+
+  await page.reload()
+  await expect(page.getByText('Please sign in again')).toBeVisible()
+  await capture('sign-in-expired')
+})
+
 for (const locale of ['zh-CN', 'es-MX', 'hi-IN']) {
   test.describe(locale, () => {
     test.use({ locale })

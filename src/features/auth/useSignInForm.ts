@@ -98,6 +98,7 @@ export function useSignInForm(initialEmail: string): SignInForm {
     async submit(action) {
       if (request.isPending) return
       if (action !== 'requestReset') setMode(action)
+      request.reset()
       submittedAction.current = action
       await form.submitForm()
     },

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { describe, expect, it } from 'vitest'
 
 import { buildFailure, createFakeDevice, TEST_CREDENTIALS } from '@test/fakes'
@@ -139,6 +139,18 @@ describe('sign-up', () => {
     expect(screen.getByLabelText('Password')).toHaveProp(
       'autoComplete',
       'new-password'
+    )
+  })
+
+  it('removes the failure of an earlier sign-in', async () => {
+    await renderSignedOut()
+    await submitCredentials('Sign in', EMAIL, 'short')
+    await screen.findByText('Couldn’t sign in')
+
+    await pressButton('Create account')
+
+    await waitFor(() =>
+      expect(screen.queryByText('Couldn’t sign in')).toBeNull()
     )
   })
 
