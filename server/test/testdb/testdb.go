@@ -49,7 +49,8 @@ func (d Database) Drop(ctx context.Context) error {
 	return execute(ctx, "DROP DATABASE "+d.name+" WITH (FORCE)")
 }
 
-// CreateForTest returns the URL of an empty database that is dropped when the test ends.
+// CreateForTest returns the URL of an empty database that is dropped when the test ends. It
+// waits while maxDatabaseCount exist, so call it after t.Parallel and not in the parent of parallel subtests.
 func CreateForTest(t *testing.T) string {
 	t.Helper()
 	databaseSemaphore <- struct{}{}
