@@ -1,4 +1,4 @@
-import { startTransition, useOptimistic } from 'react'
+import { useLayoutEffect, useState } from 'react'
 import type { ComponentRef, ReactElement, Ref } from 'react'
 import { Platform, StyleSheet, TextInput } from 'react-native'
 import type { TextInputProps } from 'react-native'
@@ -25,10 +25,13 @@ export function Input({
   const { colors, isDark } = useTheme()
   // In a sheet, `value` arrives one commit after the keystroke. Rendering the stale value would
   // move the caret and cancel an input method's composition.
-  const [text, setOptimisticText] = useOptimistic(value)
+  const [typedText, setTypedText] = useState<string | null>(null)
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- It batches with the portal's update.
+  useLayoutEffect(() => setTypedText(null), [typedText])
+  const text = typedText ?? value
 
   function handleChangeText(nextText: string) {
-    startTransition(() => setOptimisticText(nextText))
+    setTypedText(nextText)
     onChangeText(nextText)
   }
 

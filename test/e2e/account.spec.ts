@@ -236,6 +236,21 @@ test('a current event set on one device appears on another', async ({
   ).toBeVisible()
 })
 
+test('fast typing inside a sheet’s text keeps every key and the caret', async ({
+  page,
+  phone,
+}) => {
+  await phone.openSignedIn()
+  await getButton(page, 'Set event').click()
+  const field = page.getByRole('textbox', { name: 'Event' })
+  await field.fill('Fair')
+  await field.press('Home')
+
+  await page.keyboard.type('China Import and Export ')
+
+  await expect(field).toHaveValue('China Import and Export Fair')
+})
+
 test('dragging a sheet down dismisses it', async ({ page, phone }) => {
   await phone.openSignedIn()
   await getButton(page, 'Set event').click()
