@@ -1,6 +1,6 @@
 import { foldText } from '@/features/search/foldText'
 
-export type DecimalSeparator = '.' | ','
+type DecimalSeparator = '.' | ','
 
 export type InvalidAmountInput =
   | {
@@ -14,7 +14,7 @@ export type InvalidAmountInput =
       decimalAmount: number
     }
 
-export type AmountInput = { isValid: true; amount: number } | InvalidAmountInput
+type AmountInput = { isValid: true; amount: number } | InvalidAmountInput
 
 const MAX_AMOUNT = 1e12
 

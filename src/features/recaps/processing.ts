@@ -9,7 +9,7 @@ export const PROCESSING_STEPS = [
   'extracting',
 ] as const
 
-export type ProcessingStep = (typeof PROCESSING_STEPS)[number]
+type ProcessingStep = (typeof PROCESSING_STEPS)[number]
 export type TranscriptField = 'transcriptOriginal' | 'transcriptEnglish'
 
 export type StatusPhase = 'queued' | 'running' | 'ready' | 'failed'

@@ -23,7 +23,7 @@ const LABELLED_BOOTH = /^(booth|stand|stall|hall)\b|展位|बूथ/i
 
 type RecapTime = Pick<Recap, 'recordedAt' | 'utcOffsetMinutes'>
 
-export interface AmountParts {
+interface AmountParts {
   /** "$28" or "50" */
   amount: string
   /** " / carat", " carats", or empty. */

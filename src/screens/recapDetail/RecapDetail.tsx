@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
@@ -53,17 +54,25 @@ export function RecapDetail({
   const selection = useHighlightSelection(recap)
   const { scrollViewRef, contentRef, ...scroll } = useDetailScroll()
   useStatusFeedback(recap)
-  const isShowingResults = hasResults(recap)
+  // Results stay once shown: a re-run must not unmount a sheet in which the user is typing.
+  const [isShowingResults, setIsShowingResults] = useState(false)
+  if (!isShowingResults && hasResults(recap)) setIsShowingResults(true)
   const hasPanel = isJustRecorded && recap.status !== 'failed'
-  // Without a footer the content scrolls under the home bar.
+  // Floating controls keep clear of the screen's edge, while the content scrolls down to it.
   const bottomInset = useBottomInset()
-  const overhang = recap.status === 'failed' ? 0 : bottomInset
+  const overhang =
+    recap.status === 'failed' ? 0 : Math.max(bottomInset, spacing.md)
   const dockOffset = hasPanel ? ACTION_PANEL_CLEARANCE - spacing.xl : spacing.xs
 
   return (
     <>
       <RecapNavBar recap={recap} isTitleVisible={scroll.isPastTitle} />
-      <View style={styles.fill}>
+      <View
+        style={[
+          styles.fill,
+          { marginBottom: Math.max(0, overhang - bottomInset) },
+        ]}
+      >
         <ScrollView
           ref={scrollViewRef}
           testID="recap-detail-scroll"

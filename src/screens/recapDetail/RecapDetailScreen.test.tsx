@@ -143,6 +143,27 @@ describe('a ready recap', () => {
     expect(screen.getByLabelText('Vendor')).toHaveDisplayValue('Lotus Jewels')
   })
 
+  it('explains a change that the server rejected', async () => {
+    const { api } = await openRecap({}, { isOnline: true })
+    const error = { code: 'text_too_long', message: 'Too long.' }
+    api.handle('POST /sync', () => ({
+      status: 200,
+      body: {
+        recaps: [{ id: RECAP_ID, outcome: 'rejected', error }],
+        highlights: [],
+        actionItems: [],
+        cards: [],
+        serverTime: new Date().toISOString(),
+      },
+    }))
+
+    await pressButton('Edit details')
+    await typeText('Vendor', 'Lotus Jewels')
+    await saveAndWaitForClose()
+
+    await expectText('A change is only on this phone')
+  })
+
   it('is deleted after confirmation', async () => {
     const { loadRecap } = await openRecap()
 
@@ -316,6 +337,22 @@ describe('action items', () => {
     expect((await loadRecap())?.actionItems).toMatchObject([
       { text: 'Send the size list', dueHint: 'by Friday', done: false },
     ])
+  })
+
+  it('keeps a half-typed item when a re-run starts', async () => {
+    const { api } = await openRecap(
+      { highlights: [], actionItems: [] },
+      { isOnline: true }
+    )
+    await pressButton('Add action item')
+    await typeText('What to do', 'Send the')
+
+    await act(() =>
+      api.publish({ recaps: [{ id: RECAP_ID, status: 'extracting' }] })
+    )
+    await screen.findByText('Step 4 of 4', { includeHiddenElements: true })
+
+    expect(screen.getByLabelText('What to do')).toHaveDisplayValue('Send the')
   })
 
   it('deletes an item after confirmation', async () => {

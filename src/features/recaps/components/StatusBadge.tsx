@@ -17,7 +17,13 @@ const APPEARANCES = {
   failed: { icon: 'triangle-alert', tone: 'warning' },
 } as const
 
-export function StatusBadge({ status }: { status: RecapStatus }): ReactElement {
+interface StatusBadgeProps {
+  status: RecapStatus
+  /** Replaces the name of `status`. */
+  label?: string
+}
+
+export function StatusBadge({ status, label }: StatusBadgeProps): ReactElement {
   const { t } = useTranslation('recaps')
   const styles = useStyles()
   const phase = getStatusPhase(status)
@@ -39,7 +45,7 @@ export function StatusBadge({ status }: { status: RecapStatus }): ReactElement {
         weight={phase === 'ready' ? 'medium' : 'semibold'}
         tone={tone}
       >
-        {t(`status.${status}`)}
+        {label ?? t(`status.${status}`)}
       </Text>
     </View>
   )

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { Icon, Span, Text } from '@/components'
+import { Icon, Text } from '@/components'
 import { useHighlightAppearance } from '@/features/recaps/components/highlightAppearance'
 import { getAmountSubject } from '@/features/recaps/highlights'
 import type { AmountHighlight } from '@/features/recaps/highlights'
@@ -87,26 +87,29 @@ export function HighlightTile({
 
 /** A currency's letters, as in "US$" or "IDR", and long numbers are set smaller, to fit half a row. */
 function Amount({ text, tone }: { text: string; tone: Tone }) {
-  const parts = text.split(/([A-Za-z]+)/)
   const isLong =
     text.replace(/[A-Za-z\s]/g, '').length > MAX_DISPLAY_SIZE_LENGTH
+  const parts = text.split(/([A-Za-z]+)/).filter(Boolean)
   return (
-    <Text
-      variant="display"
-      tone={tone}
-      isTabular
-      style={[styles.shrinking, isLong && styles.longAmount]}
-    >
-      {parts.map((part, index) =>
-        index % 2 === 0 ? (
-          part
-        ) : (
-          <Span key={index} style={styles.currencyLetters}>
+    <View style={styles.amount}>
+      {parts.map((part) =>
+        /[A-Za-z]/.test(part) ? (
+          <Text key={part} variant="label" weight="bold" tone={tone}>
             {part}
-          </Span>
+          </Text>
+        ) : (
+          <Text
+            key={part}
+            variant="display"
+            tone={tone}
+            isTabular
+            style={[styles.shrinking, isLong && styles.longAmount]}
+          >
+            {part}
+          </Text>
         )
       )}
-    </Text>
+    </View>
   )
 }
 
@@ -115,7 +118,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    minWidth: '48%',
+    minWidth: '48.5%',
     maxWidth: '100%',
     minHeight: 76,
     paddingTop: 10,
@@ -140,6 +143,6 @@ const styles = StyleSheet.create({
   },
   shrinking: { flexShrink: 1 },
   longAmount: { fontSize: typography.title.fontSize },
-  currencyLetters: { fontSize: typography.label.fontSize, letterSpacing: 0 },
+  amount: { flexDirection: 'row', flexShrink: 1, alignItems: 'baseline' },
   warning: { marginTop: spacing.xs, marginBottom: spacing.xxs },
 })

@@ -58,5 +58,5 @@ export function ItemSheetActions({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.md },
-  button: { flexGrow: 1, minWidth: '45%' },
+  button: { flexGrow: 1, minWidth: '48%' },
 })

@@ -52,5 +52,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.field,
     borderColor: colors.border.strong,
   },
-  text: { flexShrink: 1, gap: spacing.xxs },
+  text: { flexShrink: 1 },
 }))
