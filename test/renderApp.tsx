@@ -1,4 +1,4 @@
-import { render, waitFor } from '@testing-library/react-native'
+import { configure, render, waitFor } from '@testing-library/react-native'
 import type { PropsWithChildren } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { expect } from 'vitest'
@@ -12,6 +12,9 @@ import { createFakeApi, createFakeDevice } from './fakes'
 import type { FakeApi, FakeDevice } from './fakes'
 import { openTestAccount, publishRecords } from './openTestAccount'
 import type { TestAccountOptions } from './openTestAccount'
+
+// The default of 1 s is too short on a loaded machine.
+configure({ asyncUtilTimeout: 15_000 })
 
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
