@@ -32,7 +32,7 @@ export async function startLossyProxy(
     const upstream = sendRequest({ hostname, port, method, path, headers })
     upstream.on('error', () => response.destroy())
     upstream.on('response', (serverResponse) => {
-      if (delivery === 'dropResponse') {
+      if (delivery === 'dropResponse' || response.destroyed) {
         serverResponse.resume()
         return response.destroy()
       }
