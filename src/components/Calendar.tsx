@@ -1,6 +1,7 @@
 import {
   addDays,
   addMonths,
+  addWeeks,
   isSameMonth,
   isToday,
   parseISO,
@@ -44,6 +45,16 @@ interface CalendarProps {
   maxDayKey: string
 }
 
+/** Returns the seven days of the week that holds `day`, starting on the first weekday of `locale`. */
+export function listWeekDays(day: Date, locale: string): Date[] {
+  const firstDay = startOfWeek(day, {
+    weekStartsOn: SUNDAY_FIRST_LOCALE.test(locale) ? 0 : 1,
+  })
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
+    addDays(firstDay, index)
+  )
+}
+
 export function Calendar(props: CalendarProps): ReactElement {
   const { selection, maxDayKey } = props
   const { t } = useTranslation()
@@ -52,13 +63,8 @@ export function Calendar(props: CalendarProps): ReactElement {
   const [month, setMonth] = useState(() =>
     startOfMonth(parseISO(selection?.last ?? maxDayKey))
   )
-  const firstDay = startOfWeek(month, {
-    weekStartsOn: SUNDAY_FIRST_LOCALE.test(locale) ? 0 : 1,
-  })
   const listDays = (weekIndex: number) =>
-    Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) =>
-      addDays(firstDay, weekIndex * DAYS_PER_WEEK + dayIndex)
-    )
+    listWeekDays(addWeeks(month, weekIndex), locale)
 
   return (
     <View>

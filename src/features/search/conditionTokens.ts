@@ -1,58 +1,44 @@
 import { CURRENCIES_BY_NAME } from './queryCurrencies'
 import { KNOWN_UNIT_SPELLINGS } from './units'
 
+/** Also accepts the common misspelling "less then". */
+function listComparisons(...adjectives: string[]): string[] {
+  return adjectives.flatMap((word) => [`${word} than`, `${word} then`])
+}
+
+// Each list has English first, then the other interface languages.
 const UPPER_BOUND_PHRASES = [
-  'under',
-  'below',
-  'less than',
-  'lower than',
-  'fewer than',
-  'cheaper than',
-  'up to',
-  'upto',
-  'at most',
-  'no more than',
-  'not more than',
-  'not over',
-  'max',
-  'maximum',
-  '<',
-  '<=',
-  '≤',
+  ...listComparisons('less', 'lower', 'fewer', 'cheaper'),
+  ...['under', 'below', 'up to', 'upto', 'at most', 'within', 'max', 'maximum'],
+  ...['<', '<=', '≤'],
+  ...['menos de', 'hasta', '低于', '少于', '不到', '不超过'],
 ]
 const LOWER_BOUND_PHRASES = [
-  'over',
-  'above',
-  'more than',
-  'higher than',
-  'greater than',
-  'more expensive than',
-  'at least',
-  'no less than',
-  'not less than',
-  'not under',
-  '>',
-  '>=',
-  '≥',
+  ...listComparisons('more', 'higher', 'greater', 'more expensive'),
+  ...['over', 'above', 'at least', 'exceeding'],
+  ...['>', '>=', '≥'],
+  ...['mas de', 'al menos', '高于', '超过', '至少'],
 ]
 const UPPER_BOUND_SUFFIXES = [
-  'or less',
-  'or under',
-  'or below',
-  'or cheaper',
-  'and under',
-  'and below',
-  '以下',
-  '以内',
+  ...[
+    'or less',
+    'or under',
+    'or below',
+    'or cheaper',
+    'and under',
+    'and below',
+  ],
+  ...['o menos', '以下', '以内', 'से कम', 'तक'],
 ]
 const LOWER_BOUND_SUFFIXES = [
-  'or more',
-  'or over',
-  'or above',
-  'and over',
-  'and above',
-  'and up',
-  '以上',
+  ...['or more', 'or over', 'or above', 'and over', 'and above', 'and up'],
+  ...['o mas', '以上', 'से अधिक', 'से ज़्यादा', 'से ज्यादा', 'से ऊपर'],
+]
+const APPROXIMATIONS = ['about', 'around', 'approx', 'approximately', '~']
+/** A number in one of these is a lead time or a specification, never a price. */
+const MEASURES = [
+  ...['hour', 'day', 'week', 'month', 'year', '%', 'percent'],
+  ...['mm', 'cm', 'inch', 'inches', 'gsm', 'watt', 'kw', 'volt', 'mah'],
 ]
 const MOQ_PHRASES = [
   'moq',
@@ -98,19 +84,23 @@ const NUMBER = String.raw`(?:\d{1,3}(?: \d{3})+(?!\d)|\.?\d+)(?:[.,]\d+)*`
 const MAGNITUDE = matchAny(EXPONENTS.keys(), 's?')
 const CURRENCY = matchAny(CURRENCIES_BY_NAME.keys(), 's?')
 const KNOWN_UNIT = matchAny(KNOWN_UNIT_SPELLINGS, 's?')
-const AMOUNT = `(?:(${CURRENCY}) ?)?(${NUMBER})(?: ?(${MAGNITUDE}))?(?: ?(${CURRENCY}))?`
+const MOQ = matchAny(MOQ_PHRASES, 's?')
+const AMOUNT = `(?:${matchAny(APPROXIMATIONS)} ?)?(?:(${CURRENCY}) ?)?(${NUMBER})(?: ?(${MAGNITUDE}))?(?: ?(${CURRENCY}))?`
 const PER_UNIT = `(?: per | ?/ ?)(${KNOWN_UNIT}|[a-z]+)| an? (${KNOWN_UNIT})`
 
 /** Sticky patterns: each matches only at its `lastIndex`. */
 export const TOKENS = {
-  moq: new RegExp(`${matchAny(MOQ_PHRASES, 's?')}:?(?: (?:of|is|was))? ?`, 'y'),
+  moq: new RegExp(`${MOQ}:?(?: (?:of|is|was))? ?`, 'y'),
+  finalMoq: new RegExp(` ?${MOQ}[ ?.]*$`, 'y'),
+  negation: /(?:no|not|nothing) /y,
   upperBound: new RegExp(`${matchAny(UPPER_BOUND_PHRASES)} ?`, 'y'),
   lowerBound: new RegExp(`${matchAny(LOWER_BOUND_PHRASES)} ?`, 'y'),
-  rangeStart: new RegExp(`${matchAny(['between', 'from'])} ?`, 'y'),
-  rangeSeparator: / ?(?:and|to|[-–]) ?/y,
+  rangeStart: new RegExp(`${matchAny(['between', 'from', 'entre'])} ?`, 'y'),
+  rangeSeparator: / ?(?:and|to|y|[-–&]) ?/y,
   amount: new RegExp(AMOUNT, 'y'),
   perUnit: new RegExp(PER_UNIT, 'y'),
   quantityUnit: new RegExp(` ?(${KNOWN_UNIT})`, 'y'),
+  measure: new RegExp(` ?${matchAny(MEASURES, 's?')}`, 'y'),
   upperBoundSuffix: new RegExp(` ?${matchAny(UPPER_BOUND_SUFFIXES)}`, 'y'),
   lowerBoundSuffix: new RegExp(` ?${matchAny(LOWER_BOUND_SUFFIXES)}`, 'y'),
 }

@@ -1,3 +1,4 @@
+import type { Highlight } from '@/api/generated'
 import { hasAmount, type AmountHighlight } from '@/features/recaps/highlights'
 import { findSourceRange } from '@/features/recaps/sourceQuote'
 
@@ -10,9 +11,10 @@ import { listExcerptTexts, type SearchDocument } from './searchIndex'
 import { findTermRanges, type Term } from './terms'
 
 export interface ResultDescription {
-  /** The price and the MOQ that meet the query's conditions, or that fit its words best. */
+  /** The price that meets the query's condition and fits its words best. */
   price: AmountHighlight | undefined
-  moq: AmountHighlight | undefined
+  /** The MOQ, chosen like the price, and what the price is for. */
+  chips: Highlight[]
   excerpt: Excerpt
   /** The excerpt is from the original transcript, whose direction follows the recap's language. */
   isFromOriginal: boolean
@@ -49,6 +51,18 @@ function selectAmount(
   return findBestMatch(candidates, ({ text }) => text, query.terms)
 }
 
+/** Returns what `price` is for as a product, or without a price the product that fits best. */
+function selectProduct(
+  { recap }: SearchDocument,
+  query: Query,
+  price: AmountHighlight | undefined
+): Highlight | undefined {
+  if (price?.text)
+    return { ...price, kind: 'product', amount: null, amountVerified: true }
+  const products = recap.highlights.filter(({ kind }) => kind === 'product')
+  return findBestMatch(products, ({ text }) => text, query.terms)
+}
+
 /** Works out what a result's row shows. It is too slow for every result, so rows call it. */
 export function describeResult(
   document: SearchDocument,
@@ -73,7 +87,9 @@ export function describeResult(
 
   return {
     price,
-    moq,
+    chips: [moq, selectProduct(document, query, price)].filter(
+      (chip) => chip !== undefined
+    ),
     excerpt: createExcerpt(
       text,
       mergeRanges([...termRanges.slice(0, 1), ...quoteRanges]),

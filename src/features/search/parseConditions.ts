@@ -94,28 +94,55 @@ function toRange(
     : toCondition(kind, second, start)
 }
 
-function readCondition(cursor: Cursor): Condition | null {
-  const kind = readToken(cursor, TOKENS.moq) ? 'moq' : 'price'
-  const isUpperBound = readToken(cursor, TOKENS.upperBound) !== null
-  const isLowerBound =
-    !isUpperBound && readToken(cursor, TOKENS.lowerBound) !== null
-  const hasRangeStart = readToken(cursor, TOKENS.rangeStart) !== null
+/** A negation swaps the side: "not above 30" is an upper bound. */
+function readBoundSide(cursor: Cursor): 'upper' | 'lower' | null {
+  const isNegated = readToken(cursor, TOKENS.negation) !== null
+  if (readToken(cursor, TOKENS.upperBound)) return isNegated ? 'lower' : 'upper'
+  if (readToken(cursor, TOKENS.lowerBound)) return isNegated ? 'upper' : 'lower'
+  return null
+}
+
+function readBounds(cursor: Cursor, kind: Condition['kind']): Condition | null {
+  const side = readBoundSide(cursor)
+  const rangeStart = readToken(cursor, TOKENS.rangeStart)?.[0].trim()
   const amount = readAmount(cursor, kind)
   if (!amount) return null
 
-  if (isUpperBound) return toCondition(kind, null, amount)
-  if (isLowerBound) return toCondition(kind, amount, null)
+  if (side === 'upper') return toCondition(kind, null, amount)
+  if (side === 'lower') return toCondition(kind, amount, null)
   if (readToken(cursor, TOKENS.upperBoundSuffix))
     return toCondition(kind, null, amount)
   if (readToken(cursor, TOKENS.lowerBoundSuffix))
     return toCondition(kind, amount, null)
 
-  const rangeEnd =
-    readToken(cursor, TOKENS.rangeSeparator) && readAmount(cursor, kind)
+  const separator = readToken(cursor, TOKENS.rangeSeparator)?.[0].trim()
+  const rangeEnd = separator ? readAmount(cursor, kind) : null
+  // The end of "between 20 and" is still being typed.
+  if (!rangeEnd)
+    return rangeStart === 'between' ? toCondition(kind, amount, null) : null
+
   // Without one of these signs, "20-30" can be a booth number or a size.
   const isRange =
-    hasRangeStart || kind === 'moq' || amount.currencies || rangeEnd?.currencies
-  return rangeEnd && isRange ? toRange(kind, amount, rangeEnd) : null
+    rangeStart ||
+    separator === 'to' ||
+    kind === 'moq' ||
+    (amount.currencies ?? rangeEnd.currencies ?? rangeEnd.unit)
+  return isRange ? toRange(kind, amount, rangeEnd) : null
+}
+
+function readCondition(cursor: Cursor): Condition | null {
+  const start = cursor.offset
+  const kind = readToken(cursor, TOKENS.moq) ? 'moq' : 'price'
+  const condition = readBounds(cursor, kind)
+  if (!condition || condition.currencies.length > 0) return condition
+  if (readToken(cursor, TOKENS.measure)) return null
+
+  // A query can also end with the kind, as in "under 500 pcs moq".
+  const moqCursor = { ...cursor, offset: start }
+  const moqCondition = readBounds(moqCursor, 'moq')
+  if (!moqCondition || !readToken(moqCursor, TOKENS.finalMoq)) return condition
+  cursor.offset = moqCursor.offset
+  return moqCondition
 }
 
 /** Joins "over 20" and "under 30" into one range that a single amount has to meet. */

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
 
-import { parseQuery } from './parseQuery'
+import { parseQuery, removeConditions } from './parseQuery'
 
 const listWords = (text) => parseQuery(text).terms.map(({ word }) => word)
 
@@ -11,6 +11,19 @@ describe('conditions', () => {
     ['<=30', null, 30],
     ['30 or less', null, 30],
     ['30以下', null, 30],
+    ['not above 30', null, 30],
+    ['nothing over 30', null, 30],
+    ['less then 30', null, 30],
+    ['under about $30', null, 30],
+    ['低于30美元', null, 30],
+    ['menos de 30', null, 30],
+    ['30 से कम', null, 30],
+    ['más de 30', 30, null],
+    ['30 से ज़्यादा', 30, null],
+    ['between 20 and', 20, null],
+    ['between 20 & 30', 20, 30],
+    ['20 to 30', 20, 30],
+    ['20-30 per carat', 20, 30],
     ['not less than 30', 30, null],
     ['≥ 30', 30, null],
     ['between 20 and 30', 20, 30],
@@ -86,12 +99,29 @@ describe('conditions', () => {
     ])
   })
 
-  it.each(['925 silver', 'booth 20-30', 'cover 30', 'thunder 500', '3F-112'])(
-    'finds none in "%s"',
+  it.each(['under 500 moq', 'under 500 pcs MOQ?'])(
+    'reads "%s" as a minimum order',
     (text) => {
-      expect(parseQuery(text).conditions).toEqual([])
+      expect(parseQuery(text)).toMatchObject({
+        terms: [],
+        conditions: [{ kind: 'moq', max: 500 }],
+      })
     }
   )
+
+  it.each([
+    'under 3 weeks',
+    'over 10%',
+    '2 to 3 days',
+    'from 2026',
+    '925 silver',
+    'booth 20-30',
+    'cover 30',
+    'thunder 500',
+    '3F-112',
+  ])('finds none in "%s"', (text) => {
+    expect(parseQuery(text).conditions).toEqual([])
+  })
 })
 
 describe('words', () => {
@@ -105,7 +135,22 @@ describe('words', () => {
     ['sapphire less than $', ['sapphire']],
     ['ruby ruby', ['ruby']],
     ['can', ['can']],
+    ['sapphire unde', ['sapphire']],
+    ['hall b', ['hall', 'b']],
+    ['tissage bel ', ['tissage', 'bel']],
+    ['that guy with the cheap rubies', ['rubies']],
   ])('reads "%s"', (text, expected) => {
     expect(listWords(text)).toEqual(expected)
+  })
+})
+
+describe('removeConditions', () => {
+  it.each([
+    ['Valbrézé Linen under 5', 'Valbrézé Linen'],
+    ['Who sold ＬＥＤ panels for less than $3?', 'ＬＥＤ panels'],
+    ['激光20万以下', '激光'],
+    ['under 5', ''],
+  ])('keeps the spelling of the words of "%s"', (text, expected) => {
+    expect(removeConditions(text)).toBe(expected)
   })
 })

@@ -1,6 +1,7 @@
 import type { Condition } from './conditions'
-import { FILLER_WORDS } from './fillerWords'
+import { FILLER_WORDS, isPartialConditionWord } from './fillerWords'
 import { foldText } from './foldText'
+import { markTerms } from './markTerms'
 import { parseConditions } from './parseConditions'
 import { createTerm, type Term } from './terms'
 
@@ -23,7 +24,13 @@ export function parseQuery(text: string): Query {
     .split(WORD_SEPARATOR)
     .map((word) => word.replace(EDGE_PUNCTUATION, ''))
     .filter((word) => word !== '')
-  const contentWords = allWords.filter((word) => !FILLER_WORDS.has(word))
+  // The word under the cursor. Without this rule "silk und" would briefly match nothing.
+  const unfinishedWord = / ([a-z]+)$/.exec(remainingText)?.[1]
+  const contentWords = allWords.filter(
+    (word) =>
+      !FILLER_WORDS.has(word) &&
+      !(word === unfinishedWord && isPartialConditionWord(word))
+  )
   // A query of fillers alone, such as "can" or the "an" of "Anong", is searched as typed.
   const words =
     contentWords.length > 0 || conditions.length > 0 ? contentWords : allWords
@@ -33,4 +40,14 @@ export function parseQuery(text: string): Query {
 
 export function isEmptyQuery({ terms, conditions }: Query): boolean {
   return terms.length === 0 && conditions.length === 0
+}
+
+/** Returns the searched words of `text` as the user spelled them, without its conditions. */
+export function removeConditions(text: string): string {
+  return parseQuery(text)
+    .terms.map(({ word }) => {
+      const [range] = markTerms(text, [{ word, otherForms: [] }])
+      return range ? text.slice(range.start, range.end) : word
+    })
+    .join(' ')
 }

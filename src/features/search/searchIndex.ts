@@ -1,4 +1,6 @@
-import type { CardView, RecapView, RecordState } from '@/services/records'
+import type { SourceRecords } from '@/features/recaps/useDerivedRecords'
+import type { CardView, RecapView } from '@/services/records'
+import { mapInTimeSlices } from '@/services/scheduling/timeSlices'
 
 import { foldText } from './foldText'
 
@@ -9,14 +11,10 @@ export interface SearchDocument {
   foldedText: string
 }
 
-type IndexedRecords = Pick<RecordState, 'recapIds' | 'recaps' | 'cards'>
-
 export interface SearchIndex {
   /** Returns a document for each recap, newest first. Only changed recaps are folded again. */
-  loadDocuments(records: IndexedRecords): Promise<SearchDocument[]>
+  loadDocuments(records: SourceRecords): Promise<SearchDocument[]>
 }
-
-const TIME_SLICE_MS = 12
 
 /** Lists the texts that a result's excerpt can come from, the most readable first. */
 export function listExcerptTexts({
@@ -40,6 +38,8 @@ function createDocument(recap: RecapView, cards: CardView[]): SearchDocument {
   const texts = [
     recap.vendorName ?? '',
     recap.event ?? '',
+    // "B-214" is often typed as "b214".
+    recap.booth?.replace(/[\s.-]/g, '') ?? '',
     ...listExcerptTexts({ recap, cards }),
   ]
   return { recap, cards, foldedText: texts.map(foldText).join('\n') }
@@ -50,7 +50,7 @@ export function createSearchIndex(): SearchIndex {
 
   function getDocument(
     recap: RecapView,
-    cardsById: IndexedRecords['cards']
+    cardsById: SourceRecords['cards']
   ): SearchDocument {
     const cachedDocument = documentsByRecap.get(recap)
     if (cachedDocument?.cards.every((card) => cardsById.get(card.id) === card))
@@ -65,19 +65,10 @@ export function createSearchIndex(): SearchIndex {
   }
 
   return {
-    async loadDocuments({ recapIds, recaps, cards }) {
-      const documents: SearchDocument[] = []
-      let sliceEndMs = Date.now() + TIME_SLICE_MS
-      for (const id of recapIds) {
-        const recap = recaps.get(id)
-        if (recap) documents.push(getDocument(recap, cards))
-        // Folding years of recaps takes longer than a frame, so typing is let through.
-        if (Date.now() > sliceEndMs) {
-          await new Promise<void>((resolve) => setTimeout(resolve, 0))
-          sliceEndMs = Date.now() + TIME_SLICE_MS
-        }
-      }
-      return documents
-    },
+    loadDocuments: ({ recapIds, recaps, cards }) =>
+      mapInTimeSlices(
+        recapIds.flatMap((id) => recaps.get(id) ?? []),
+        (recap) => getDocument(recap, cards)
+      ),
   }
 }

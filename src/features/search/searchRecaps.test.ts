@@ -69,7 +69,7 @@ describe('words', () => {
     expect(await findIds(query, [buildSpokenRecap('a', text)])).toEqual([])
   })
 
-  it.each(['z-77', 'swatch', 'nimali', 'kandara'])(
+  it.each(['z-77', 'z77', 'swatch', 'nimali', 'kandara'])(
     'finds "%s" outside the transcripts',
     async (query) => {
       const cards = [

@@ -1,3 +1,5 @@
+import type { DayRange } from '@/components'
+
 import { meetsCondition } from './conditions'
 import { foldText } from './foldText'
 import type { Query } from './parseQuery'
@@ -7,8 +9,7 @@ import { findTermRanges, type Term } from './terms'
 export interface SearchFilters {
   /** Compared in folded form. */
   event: string | null
-  /** Inclusive day keys. */
-  days: { first: string; last: string } | null
+  days: DayRange | null
 }
 
 export const NO_FILTERS: SearchFilters = { event: null, days: null }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { EmptyState, Skeleton } from '@/components'
-import { useRecords, useSyncState } from '@/services/hooks'
+import { useIsLoadingRecords } from '@/features/recaps/useIsLoadingRecords'
 import { spacing } from '@/theme'
 
 import { EmptyIllustration } from './EmptyIllustration'
@@ -13,13 +13,9 @@ const SKELETON_TITLE_WIDTHS = ['46%', '58%', '38%', '52%'] as const
 /** Shows a skeleton until it is known that the account has no recaps. */
 export function EmptyList(): ReactElement {
   const { t } = useTranslation('home')
-  const isLoaded = useRecords((state) => state.isLoaded)
-  const isFirstSyncRunning = useSyncState(
-    ({ isOnline, isSyncing, lastSyncedAt, lastFailure }) =>
-      isOnline && isSyncing && lastSyncedAt === null && lastFailure === null
-  )
+  const isLoading = useIsLoadingRecords()
 
-  if (isLoaded && !isFirstSyncRunning) {
+  if (!isLoading) {
     return (
       <EmptyState
         illustration={<EmptyIllustration />}

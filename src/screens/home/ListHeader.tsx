@@ -4,22 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Icon, SearchBarButton, Text, Touchable } from '@/components'
+import { countOpenActionItems } from '@/features/followUps/followUps'
 import { useRecords } from '@/services/hooks'
-import type { RecordState } from '@/services/records'
 import { createThemedStyles, MIN_TARGET_SIZE, radii, spacing } from '@/theme'
 
 import { SyncBanner } from './SyncBanner'
-
-/** Returns null if there are no action items at all. */
-function countOpenActionItems({ recaps }: RecordState): number | null {
-  let openCount: number | null = null
-  for (const { actionItems } of recaps.values()) {
-    for (const { done } of actionItems) {
-      openCount = (openCount ?? 0) + (done ? 0 : 1)
-    }
-  }
-  return openCount
-}
 
 export function ListHeader(): ReactElement {
   const { t } = useTranslation('home')

@@ -1,15 +1,15 @@
 import { useScrollToTop } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list'
-import { useMutation } from '@tanstack/react-query'
 import { useMemo, useRef } from 'react'
 import type { ReactElement } from 'react'
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 
-import { ACTION_PANEL_CLEARANCE, useToast } from '@/components'
-import { useFailureText } from '@/i18n'
+import { ACTION_PANEL_CLEARANCE } from '@/components'
+import { useTodayKey } from '@/features/recaps/useTodayKey'
+import { useSyncRefreshControl } from '@/features/settings/useSyncRefreshControl'
 import { useAccount, useRecords } from '@/services/hooks'
-import { spacing, useTheme } from '@/theme'
+import { spacing } from '@/theme'
 
 import { DayHeader } from './DayHeader'
 import { EmptyList } from './EmptyList'
@@ -17,7 +17,6 @@ import { ListHeader } from './ListHeader'
 import { buildListItems } from './listItems'
 import type { ListItem } from './listItems'
 import { RecapRow } from './RecapRow'
-import { useTodayKey } from './useTodayKey'
 
 function renderItem({ item, index }: ListRenderItemInfo<ListItem>) {
   return item.type === 'day' ? (
@@ -28,10 +27,8 @@ function renderItem({ item, index }: ListRenderItemInfo<ListItem>) {
 }
 
 export function RecapList(): ReactElement {
-  const { colors } = useTheme()
-  const { database, sync } = useAccount()
-  const showToast = useToast()
-  const getFailureText = useFailureText()
+  const { database } = useAccount()
+  const refreshControl = useSyncRefreshControl()
   const todayKey = useTodayKey()
   const listRef = useRef<FlashListRef<ListItem>>(null)
   useScrollToTop(listRef)
@@ -40,20 +37,6 @@ export function RecapList(): ReactElement {
   const items = useMemo(
     () => buildListItems(recapIds, database.store.getState().recaps),
     [recapIds, database]
-  )
-
-  const refresh = useMutation({
-    mutationFn: () => sync.synchronize(),
-    onError: (error) => showToast(getFailureText(error), 'warning'),
-  })
-  const refreshControl = (
-    <RefreshControl
-      refreshing={refresh.isPending}
-      onRefresh={() => refresh.mutate()}
-      tintColor={colors.fg.muted}
-      colors={[colors.accent.fg]}
-      progressBackgroundColor={colors.bg.raised}
-    />
   )
 
   // FlashList cannot center its empty component.
