@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import type { ReactElement } from 'react'
 
+import { CardsScreen } from '@/screens/cards/CardsScreen'
 import { HomeScreen } from '@/screens/home/HomeScreen'
 import { SettingsScreen } from '@/screens/settings/SettingsScreen'
 
@@ -19,6 +20,7 @@ export function TabNavigator(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Cards" component={CardsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   )

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
+import type { ScanTarget } from '@/features/cards/storeScan'
+
 export type TabParamList = {
   Home: undefined
   Cards: undefined
@@ -20,8 +22,9 @@ export type RootStackParamList = {
   Search: undefined
   FollowUps: undefined
   Summary: { dayKey: string }
-  CardScan: { recapId?: string; replacedCardId?: string } | undefined
+  CardScan: ScanTarget | undefined
   CardReview: { cardId: string; isFirstReview?: boolean }
+  CardImage: { cardId: string }
 }
 
 export type ScreenProps<Name extends keyof RootStackParamList> =

@@ -9,6 +9,7 @@ import {
   Divider,
   useBottomInset,
 } from '@/components'
+import { LinkedCardsSection } from '@/features/cards/components/LinkedCardsSection'
 import {
   PLAYBACK_BAR_HEIGHT,
   PlaybackBar,
@@ -120,6 +121,7 @@ export function RecapDetail({
             ) : (
               <PartialResults recap={recap} />
             )}
+            <LinkedCardsSection recap={recap} />
             {isShowingResults ? (
               <TranscriptSection
                 recap={recap}

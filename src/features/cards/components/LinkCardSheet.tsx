@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Button, CheckboxIndicator } from '@/components'
+import type { RecapView } from '@/services/records'
+
+import { filterCards } from '../listSearch'
+import { useSortedCards } from '../useSortedCards'
+import { useWriteCardLink } from '../useWriteCardLink'
+import { CardRow } from './CardRow'
+import { LinkSheet } from './LinkSheet'
+
+interface LinkCardSheetProps {
+  recap: RecapView
+  onClose(): void
+}
+
+export function LinkCardSheet({
+  recap: { id: recapId, cardIds },
+  onClose,
+}: LinkCardSheetProps): ReactElement {
+  const { t } = useTranslation('cards')
+  const navigation = useNavigation()
+  const cards = useSortedCards()
+  const writeLink = useWriteCardLink()
+
+  function scanCard() {
+    onClose()
+    navigation.navigate('CardScan', { recapId })
+  }
+
+  return (
+    <LinkSheet
+      kind="card"
+      items={cards}
+      linkedIds={cardIds}
+      filterItems={filterCards}
+      renderRow={(card, props) => (
+        <CardRow card={card} {...props}>
+          <CheckboxIndicator isChecked={props['aria-checked']} />
+        </CardRow>
+      )}
+      secondaryAction={
+        <Button
+          variant="secondary"
+          icon="scan-line"
+          label={t('scan.title')}
+          onPress={scanCard}
+        />
+      }
+      onChange={(cardId, isLinked) => writeLink({ recapId, cardId, isLinked })}
+      onClose={onClose}
+    />
+  )
+}

@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native'
+import { useEffect, useRef } from 'react'
+import type { ComponentRef, ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, ScrollView, StyleSheet } from 'react-native'
+
+import {
+  Banner,
+  Button,
+  Footer,
+  NavBar,
+  TextButton,
+  useIsKeyboardVisible,
+  useToast,
+} from '@/components'
+import { hasDetails } from '@/features/cards/cardFields'
+import { useCardForm } from '@/features/cards/useCardForm'
+import { useContactExport } from '@/features/cards/useContactExport'
+import { useDevice } from '@/services/hooks'
+import type { CardView } from '@/services/records'
+import { spacing } from '@/theme'
+
+import { CardFieldList } from './CardFieldList'
+import { CardPreview } from './CardPreview'
+import { DeleteCardButton } from './DeleteCardButton'
+import { LinkedRecapsRow } from './LinkedRecapsRow'
+import { ReadingStatus } from './ReadingStatus'
+import { useReviewGuard } from './useReviewGuard'
+
+interface CardReviewProps {
+  card: CardView
+  /** The card has just been scanned, and leaving without saving discards it. */
+  isFirstReview: boolean
+  onSaved(): void
+}
+
+export function CardReview({
+  card,
+  isFirstReview,
+  onSaved,
+}: CardReviewProps): ReactElement {
+  const { t } = useTranslation('cards')
+  const navigation = useNavigation()
+  const { permissions } = useDevice()
+  const showToast = useToast()
+  const isKeyboardVisible = useIsKeyboardVisible()
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null)
+  const form = useCardForm(card)
+  const allowLeaving = useReviewGuard(card.id, isFirstReview, form.hasChanges)
+  const contacts = useContactExport(card, saveAndStay)
+
+  useEffect(() => {
+    if (contacts.isDenied && !contacts.isPending) {
+      scrollViewRef.current?.scrollTo({ y: 0 })
+    }
+  }, [contacts.isDenied, contacts.isPending])
+
+  async function saveAndStay() {
+    const isSaved = await form.save()
+    if (isSaved) onSaved()
+    return isSaved
+  }
+
+  async function saveAndClose() {
+    // After a double tap, the first save has already closed the screen.
+    if (!(await form.save()) || !navigation.isFocused()) return
+    showToast(t('review.saved'))
+    allowLeaving()
+    navigation.goBack()
+  }
+
+  function retakePhoto() {
+    Keyboard.dismiss()
+    navigation.navigate('CardScan', {
+      replacedCardId: card.id,
+      isReplacedCardSaved: !isFirstReview,
+    })
+  }
+
+  return (
+    <>
+      <NavBar
+        title={t('review.title')}
+        textAction={
+          <TextButton label={t('review.retake')} onPress={retakePhoto} />
+        }
+      />
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {contacts.isDenied && (
+          <Banner
+            tone="accent"
+            icon="user-round-x"
+            title={t('contacts.denied.title')}
+            message={t('contacts.denied.message')}
+            action={{
+              label: t('openSettings', { ns: 'common' }),
+              onPress: () => void permissions.openSettings(),
+            }}
+          />
+        )}
+        <CardPreview card={card} isCompact={contacts.isDenied} />
+        <ReadingStatus card={card} />
+        <CardFieldList form={form} hasContactActions={!isFirstReview} />
+        <LinkedRecapsRow cardId={card.id} />
+        {!isFirstReview && <DeleteCardButton cardId={card.id} />}
+      </ScrollView>
+      <Footer>
+        {hasDetails(form.details) && !isKeyboardVisible && (
+          <Button
+            variant="secondary"
+            icon="user-round-plus"
+            label={t('contacts.save')}
+            isLoading={contacts.isPending}
+            onPress={() => contacts.exportContact(form.details)}
+          />
+        )}
+        <Button label={t('review.save')} onPress={saveAndClose} />
+      </Footer>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.lg,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+  },
+})

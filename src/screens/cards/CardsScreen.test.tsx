@@ -1,0 +1,279 @@
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { describe, expect, it } from 'vitest'
+
+import { buildCard, buildRecap } from '@test/builders'
+import { pressControl, typeText } from '@test/cardHelpers'
+import type { FakeDevice } from '@test/fakes'
+import type { TestAccountOptions } from '@test/openTestAccount'
+import { renderApp } from '@test/renderApp'
+
+const MEI = buildCard({ id: 'mei' })
+const ELIF = buildCard({ id: 'elif', name: 'Elif Aydın', company: 'Denizra' })
+
+function listImagePaths(device: FakeDevice) {
+  return [...device.disk.files.keys()].filter((path) => path.endsWith('.jpg'))
+}
+
+async function openCards(options: TestAccountOptions = {}) {
+  const app = await renderApp(options)
+  await pressControl('Cards', 'tab')
+  const loadCards = async () => [...(await app.loadRecords()).cards.values()]
+  return { ...app, loadCards }
+}
+
+async function captureCard() {
+  await pressControl('Scan card')
+  await pressControl('Capture')
+  await screen.findByRole('heading', { name: 'Review card' })
+}
+
+async function retakePhoto() {
+  await pressControl('Retake')
+  await pressControl('Capture')
+  await screen.findByRole('heading', { name: 'Review card' })
+}
+
+describe('the list', () => {
+  it('says what to do without cards', async () => {
+    await openCards()
+
+    expect(await screen.findByText('No cards yet')).toBeOnTheScreen()
+  })
+
+  it('marks a card that is in the phone contacts', async () => {
+    await openCards({ cards: [{ ...MEI, savedToDevice: true }] })
+
+    const name = 'Mei Chen, Lotus Gems, In contacts'
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen()
+  })
+
+  it('shows only the cards that match the search', async () => {
+    await openCards({ cards: [MEI, ELIF] })
+
+    await typeText('Search names or companies', 'aydin')
+
+    const rows = await screen.findAllByRole('button', { name: /^(Mei|Elif)/ })
+    expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
+      'Elif Aydın, Denizra',
+    ])
+  })
+
+  it('loads a missing thumbnail when the network returns', async () => {
+    const { device } = await openCards({ cards: [MEI] })
+    await screen.findByText('Mei Chen')
+    expect(screen.queryByTestId('card-image')).toBeNull()
+
+    await act(() => device.network.setOnline(true))
+
+    expect(await screen.findByTestId('card-image')).toBeOnTheScreen()
+  })
+})
+
+describe('scanning', () => {
+  it('creates the card as soon as the photo is cropped', async () => {
+    const { loadCards } = await openCards()
+
+    await captureCard()
+
+    expect(await loadCards()).toMatchObject([{ status: 'queued' }])
+  })
+
+  it('takes the photo with the flash once it is switched on', async () => {
+    const { device } = await openCards()
+    await pressControl('Scan card')
+
+    await pressControl('Flash', 'switch')
+    await pressControl('Capture')
+
+    await screen.findByRole('heading', { name: 'Review card' })
+    expect(device.camera.captures).toEqual([{ isFlashOn: true }])
+  })
+
+  it('leaves nothing behind when the crop is cancelled', async () => {
+    const { device, loadCards } = await openCards()
+    device.photos.cropOutcome = 'cancelled'
+
+    await pressControl('Library')
+
+    await screen.findByRole('button', { name: 'Library', disabled: false })
+    expect(await loadCards()).toEqual([])
+  })
+
+  it('leaves nothing behind when the first review is discarded', async () => {
+    const { device, loadCards } = await openCards()
+    await captureCard()
+
+    await pressControl('Back')
+    await pressControl('Discard')
+
+    await screen.findByText('No cards yet')
+    expect(await loadCards()).toEqual([])
+    expect(listImagePaths(device)).toEqual([])
+  })
+
+  it('explains a file that is not an image', async () => {
+    const { device } = await openCards()
+    device.photos.cropOutcome = 'notAnImage'
+
+    await pressControl('Library')
+
+    expect(await screen.findByText(/isn’t an image/)).toBeOnTheScreen()
+  })
+
+  it('reports a failed capture', async () => {
+    const { device } = await openCards()
+    device.camera.captureError = new Error('Capture failed')
+    await pressControl('Scan card')
+
+    await pressControl('Capture')
+
+    expect(await screen.findByText(/Couldn’t take the photo/)).toBeOnTheScreen()
+  })
+
+  it('continues from the library when camera permission is denied', async () => {
+    const { device } = await openCards()
+    device.permissions.statuses.camera = 'denied'
+    await pressControl('Scan card')
+    await screen.findByText('Camera access is off')
+
+    await pressControl('Choose from library')
+
+    expect(await screen.findByText('Review card')).toBeOnTheScreen()
+  })
+
+  it('continues from the library when there is no camera', async () => {
+    const { device } = await openCards()
+    device.camera.isAvailable = false
+    await pressControl('Scan card')
+    await screen.findByText('No camera available')
+
+    await pressControl('Choose from library')
+
+    expect(await screen.findByText('Review card')).toBeOnTheScreen()
+  })
+
+  it('starts the camera after it is allowed in system settings', async () => {
+    const { device } = await openCards()
+    device.permissions.statuses.camera = 'denied'
+    await pressControl('Scan card')
+    await pressControl('Open settings')
+
+    device.permissions.statuses.camera = 'granted'
+    await act(() => device.lifecycle.enterForeground())
+
+    expect(await screen.findByText('Capture')).toBeOnTheScreen()
+  })
+})
+
+describe('Retake', () => {
+  const SAVED_RECORDS = {
+    cards: [MEI],
+    recaps: [buildRecap({ id: 'lotus', cardIds: ['mei'] })],
+  }
+
+  it('leaves only the new card and its image', async () => {
+    const { device, loadCards } = await openCards()
+    await captureCard()
+    const [firstPath] = listImagePaths(device)
+
+    await retakePhoto()
+
+    await waitFor(() => expect(listImagePaths(device)).not.toContain(firstPath))
+    expect(await loadCards()).toHaveLength(1)
+  })
+
+  it('keeps text that is typed and not yet saved', async () => {
+    await openCards()
+    await captureCard()
+    await typeText('Name', 'Farid')
+
+    await retakePhoto()
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Farid')
+  })
+
+  it('still asks before the new scan of a first review is discarded', async () => {
+    await openCards()
+    await captureCard()
+    await retakePhoto()
+
+    await pressControl('Back')
+
+    expect(await screen.findByText('Discard this card?')).toBeOnTheScreen()
+  })
+
+  it('keeps a saved card and its links when the scan is cancelled', async () => {
+    const { loadRecords } = await openCards(SAVED_RECORDS)
+    await pressControl(/^Mei Chen/)
+
+    await pressControl('Retake')
+    await pressControl('Close')
+
+    const { cards, recaps } = await loadRecords()
+    expect([...cards.keys()]).toEqual(['mei'])
+    expect(recaps.get('lotus')?.cardIds).toEqual(['mei'])
+  })
+
+  it('moves the details and links of a saved card to the new photo', async () => {
+    const { loadRecords, loadCards } = await openCards(SAVED_RECORDS)
+    await pressControl(/^Mei Chen/)
+
+    await retakePhoto()
+
+    const cards = await loadCards()
+    const { recaps } = await loadRecords()
+    expect(cards).toMatchObject([{ name: 'Mei Chen', isUploadPending: true }])
+    expect(recaps.get('lotus')?.cardIds).toEqual([cards[0]?.id])
+  })
+})
+
+describe('linking from Recap Detail', () => {
+  async function openLinkSheet(cardIds: string[]) {
+    const { loadRecords } = await renderApp({
+      cards: [MEI, ELIF],
+      recaps: [buildRecap({ id: 'lotus', cardIds })],
+    })
+    await pressControl(/^Lotus Gems/)
+    await pressControl('Link card')
+    return async () => (await loadRecords()).recaps.get('lotus')?.cardIds
+  }
+
+  it('links each ticked card', async () => {
+    const loadCardIds = await openLinkSheet([])
+
+    await pressControl(/^Mei Chen/, 'checkbox')
+    await pressControl(/^Elif/, 'checkbox')
+
+    await screen.findByRole('checkbox', { name: /^Elif/, checked: true })
+    expect(await loadCardIds()).toEqual(['mei', 'elif'])
+  })
+
+  it('unlinks an unticked card', async () => {
+    const loadCardIds = await openLinkSheet(['mei', 'elif'])
+
+    await pressControl(/^Mei Chen/, 'checkbox')
+
+    await screen.findByRole('checkbox', { name: /^Mei/, checked: false })
+    expect(await loadCardIds()).toEqual(['elif'])
+  })
+
+  it('links a card that is scanned from the sheet', async () => {
+    const loadCardIds = await openLinkSheet([])
+
+    await captureCard()
+
+    expect(await loadCardIds()).toHaveLength(1)
+  })
+
+  it('drops a deleted card from the recap', async () => {
+    await openLinkSheet(['mei'])
+    await pressControl('Done')
+    await pressControl('Mei Chen, Sales Manager')
+
+    await pressControl('Delete card')
+    await pressControl('Delete')
+
+    await screen.findByRole('heading', { name: 'Business card' })
+    expect(screen.queryByText('Mei Chen')).toBeNull()
+  })
+})
