@@ -1,12 +1,10 @@
 import {
-  addDays,
   addMonths,
   addWeeks,
   isSameMonth,
   isToday,
   parseISO,
   startOfMonth,
-  startOfWeek,
 } from 'date-fns'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
@@ -18,16 +16,13 @@ import { formatDayKey } from '@/i18n/formatters'
 import { createThemedStyles, MIN_TARGET_SIZE, radii, spacing } from '@/theme'
 
 import { IconButton } from './IconButton'
+import { listWeekDays } from './listWeekDays'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
-const DAYS_PER_WEEK = 7
 // Every month gets six rows, so that the month buttons stay under the finger.
 const WEEK_COUNT = 6
 const MAX_GRID_FONT_SCALE = 1.3
-
-/** Regions whose week starts on Sunday. Hermes has no `Intl.Locale.getWeekInfo`. */
-const SUNDAY_FIRST_LOCALE = /^hi\b|-(US|CA|MX|CO|PE|IN|PH|SG|HK|TW|ZA)\b/
 
 /** Inclusive day keys. They are equal for a single day. */
 export interface DayRange {
@@ -43,16 +38,6 @@ interface CalendarProps {
   dottedDayKeys: ReadonlySet<string>
   /** Later days are disabled. */
   maxDayKey: string
-}
-
-/** Returns the seven days of the week that holds `day`, starting on the first weekday of `locale`. */
-export function listWeekDays(day: Date, locale: string): Date[] {
-  const firstDay = startOfWeek(day, {
-    weekStartsOn: SUNDAY_FIRST_LOCALE.test(locale) ? 0 : 1,
-  })
-  return Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
-    addDays(firstDay, index)
-  )
 }
 
 export function Calendar(props: CalendarProps): ReactElement {
