@@ -62,7 +62,7 @@ export default defineConfig(
   tseslint.configs.recommended,
   { ...reactHooks.configs.flat.recommended, ignores: ['test/**/*.ts'] },
   {
-    files: ['{src,dev,scripts}/**/*.{ts,tsx}'],
+    files: ['{src,dev,scripts}/**/*.{ts,mts,tsx}'],
     ignores: TEST_FILES,
     languageOptions: { parserOptions: { projectService: true } },
     rules: {

@@ -3,7 +3,7 @@ import { persist } from 'zustand/middleware'
 
 import type { NewContact, PermissionName } from '@/device'
 
-import { AIRPLANE_MODE_COOKIE } from './airplaneMode'
+import { AIRPLANE_MODE_COOKIE } from './apiProxy.mts'
 
 /** The simulated phone's switches, and what the app has handed to other apps. */
 export interface PhoneState extends Record<PermissionName, boolean> {

@@ -4,7 +4,7 @@ import { transformAsync } from '@babel/core'
 import react from '@vitejs/plugin-react'
 import { defineConfig, type Plugin } from 'vite'
 
-import { createApiProxy } from './apiProxy'
+import { createApiProxy } from './apiProxy.mts'
 
 // Libraries ship `.web` variants; the app's own source has none.
 const extensions = [

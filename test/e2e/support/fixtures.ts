@@ -1,6 +1,6 @@
 import { test as baseTest, expect, type Page } from '@playwright/test'
 
-import { createApiProxy } from '../../../dev/apiProxy'
+import { createApiProxy } from '../../../dev/apiProxy.mts'
 import { startDevServer, type DevServer } from '../../support/devServer'
 import { createPhone, type Phone } from './phone'
 

@@ -1,6 +1,7 @@
 import type { ProxyOptions } from 'vite'
 
-import { AIRPLANE_MODE_COOKIE } from './airplaneMode'
+/** While this cookie is `true`, the proxy drops the app's API requests. */
+export const AIRPLANE_MODE_COOKIE = 'airplaneMode'
 
 /** Forwards `/api/*` for the app and `/dev/*` for the control panel to the dev server. */
 export function createApiProxy(target: string): Record<string, ProxyOptions> {
