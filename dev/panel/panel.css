@@ -8,7 +8,7 @@
   background: light-dark(#fff, #1a1d2b);
   color: light-dark(#12152b, #f2f3f9);
   font:
-    14px/20px Inter-Regular,
+    14px/20px Inter,
     sans-serif;
   accent-color: #4147da;
 
@@ -16,7 +16,7 @@
   h2 {
     margin: 0 0 8px;
     font:
-      18px/24px Inter-SemiBold,
+      600 18px/24px Inter,
       sans-serif;
   }
   h2 {
@@ -34,12 +34,15 @@
     display: flex;
     align-items: center;
     justify-content: space-between;
-    min-height: 32px;
+    min-height: 34px;
   }
   button,
   select {
     padding: 4px 8px;
     font: inherit;
+  }
+  select {
+    width: 160px;
   }
   pre {
     padding: 8px 12px;
@@ -62,7 +65,7 @@
   left: 50%;
   translate: -50%;
   font:
-    11px Inter-Medium,
+    500 11px Inter,
     sans-serif;
 }
 
