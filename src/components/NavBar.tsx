@@ -26,9 +26,11 @@ export function NavBar({
 }: NavBarProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  // A text action can be wider than the minimum, so its side is sized by its content.
+  const sideStyle = [styles.side, !textAction && styles.equalSide]
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         <IconButton
           icon={leading === 'back' ? 'chevron-left' : 'x'}
           label={t(leading)}
@@ -46,7 +48,7 @@ export function NavBar({
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.trailing]}>
+      <View style={[sideStyle, styles.trailing]}>
         {children}
         {textAction && <View style={styles.textAction}>{textAction}</View>}
       </View>
@@ -68,6 +70,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: 2 * MIN_TARGET_SIZE,
   },
+  equalSide: { flexBasis: 0 },
   trailing: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
   textAction: { paddingRight: spacing.lg },
