@@ -37,6 +37,7 @@ export function Preview({
       <SectionHeader
         title={t('preview.title')}
         detail={counts.filter(Boolean).join(t('preview.countSeparator'))}
+        style={styles.header}
       />
       {recaps.map((recap) => (
         <PreviewRow key={recap.id} recap={recap} />
@@ -45,4 +46,7 @@ export function Preview({
   )
 }
 
-const styles = StyleSheet.create({ preview: { marginTop: spacing.md } })
+const styles = StyleSheet.create({
+  preview: { marginTop: spacing.md },
+  header: { paddingVertical: spacing.sm },
+})

@@ -8,7 +8,6 @@ import { HighlightChip } from '@/features/recaps/components/HighlightChip'
 import { StatusBadge } from '@/features/recaps/components/StatusBadge'
 import { useRecapText } from '@/features/recaps/useRecapText'
 import { selectPreviewContent } from '@/features/summary/preview'
-import { useDevice } from '@/services/hooks'
 import type { RecapView } from '@/services/records'
 import { createThemedStyles, spacing } from '@/theme'
 
@@ -23,7 +22,6 @@ export const PreviewRow = memo(function PreviewRow({
 }) {
   const { t } = useTranslation('summary')
   const styles = useStyles()
-  const { locale } = useDevice()
   const navigation = useNavigation()
   const { getTitle, getTime, getFailureTitle } = useRecapText()
   const isReady = recap.status === 'ready'
@@ -46,20 +44,16 @@ export const PreviewRow = memo(function PreviewRow({
         }
         style={styles.content}
       >
-        <Text
-          variant="callout"
-          tone="muted"
-          isTabular
-          style={!locale.uses24HourClock && styles.twelveHourTime}
-        >
-          {getTime(recap)}
+        <Text variant="callout" tone="muted" isTabular style={styles.time}>
+          {/* "AM" or "PM" goes below the digits, so that the names stay aligned. */}
+          {getTime(recap).replace(' ', '\n')}
         </Text>
         <View style={styles.columns}>
           <View style={styles.names}>
             <Text variant="label" numberOfLines={1}>
               {getTitle(recap)}
             </Text>
-            <Text variant="callout" tone="muted" numberOfLines={1}>
+            <Text variant="callout" tone="muted" numberOfLines={2}>
               {getSubtitle()}
             </Text>
           </View>
@@ -94,8 +88,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: 71,
     paddingVertical: spacing.lg,
   },
-  // Aligns the names after "9:10 AM" and "10:20 AM".
-  twelveHourTime: { minWidth: 66 },
+  time: { minWidth: 41 },
   columns: {
     flex: 1,
     flexDirection: 'row',
