@@ -96,7 +96,10 @@ export const TOKENS = {
   upperBound: new RegExp(`${matchAny(UPPER_BOUND_PHRASES)} ?`, 'y'),
   lowerBound: new RegExp(`${matchAny(LOWER_BOUND_PHRASES)} ?`, 'y'),
   rangeStart: new RegExp(`${matchAny(['between', 'from', 'entre'])} ?`, 'y'),
-  rangeSeparator: / ?(?:and|to|y|[-–&]) ?/y,
+  rangeSeparator: new RegExp(
+    ` ?${matchAny(['and', 'to', 'y', '-', '–', '&'])} ?`,
+    'y'
+  ),
   amount: new RegExp(AMOUNT, 'y'),
   perUnit: new RegExp(PER_UNIT, 'y'),
   quantityUnit: new RegExp(` ?(${KNOWN_UNIT})`, 'y'),

@@ -136,6 +136,7 @@ describe('words', () => {
     ['ruby ruby', ['ruby']],
     ['can', ['can']],
     ['sapphire unde', ['sapphire']],
+    ['between 20 tourmaline', ['tourmaline']],
     ['hall b', ['hall', 'b']],
     ['tissage bel ', ['tissage', 'bel']],
     ['that guy with the cheap rubies', ['rubies']],

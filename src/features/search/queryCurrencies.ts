@@ -53,7 +53,7 @@ const ENGLISH_WORDS = new Set(['all', 'bob', 'cup', 'gel', 'mop', 'pen', 'top'])
 
 /** The ISO 4217 codes for each way of writing a currency in a folded query. */
 export const CURRENCIES_BY_NAME: ReadonlyMap<string, readonly string[]> =
-  new Map([
+  new Map<string, readonly string[]>([
     ...CURRENCIES.map(
       ({ code }) => [code.toLowerCase(), [code]] as const
     ).filter(([name]) => !ENGLISH_WORDS.has(name)),

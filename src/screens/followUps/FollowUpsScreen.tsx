@@ -16,11 +16,12 @@ import {
 } from '@/features/followUps/followUps'
 import { useDerivedRecords } from '@/features/recaps/useDerivedRecords'
 import { useRecords } from '@/services/hooks'
-import { radii, spacing } from '@/theme'
+import { spacing } from '@/theme'
 
+import { CardSegment } from './CardSegment'
 import { FollowUpList } from './FollowUpList'
 
-const SKELETON_HEIGHTS = [176, 124]
+const SKELETON_WIDTHS = ['46%', '58%'] as const
 
 export function FollowUpsScreen(): ReactElement {
   const { t } = useTranslation('followUps')
@@ -58,19 +59,15 @@ export function FollowUpsScreen(): ReactElement {
         <ScrollView contentContainerStyle={styles.content}>
           {header}
           {isLoading ? (
-            <View
-              accessible
-              role="progressbar"
-              aria-label={t('loading')}
-              style={styles.skeleton}
-            >
-              {SKELETON_HEIGHTS.map((height) => (
-                <Skeleton
-                  key={height}
-                  width="100%"
-                  height={height}
-                  radius={radii.card}
-                />
+            <View accessible role="progressbar" aria-label={t('loading')}>
+              {SKELETON_WIDTHS.map((width) => (
+                <CardSegment key={width} isFirst isLast>
+                  <View style={styles.skeleton}>
+                    <Skeleton width={width} height={18} />
+                    <Skeleton width="84%" />
+                    <Skeleton width="68%" />
+                  </View>
+                </CardSegment>
               ))}
             </View>
           ) : (
@@ -90,6 +87,6 @@ export function FollowUpsScreen(): ReactElement {
 const styles = StyleSheet.create({
   header: { gap: spacing.xxs, paddingBottom: spacing.xl },
   content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
-  skeleton: { gap: spacing.lg },
+  skeleton: { gap: spacing.gutter, paddingVertical: spacing.gutter },
   emptyState: { paddingHorizontal: 0, paddingBottom: 96 },
 })

@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: spacing.xxs },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: spacing.xxs },
 })

@@ -2,7 +2,12 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
-import { Button, EmptyState, useAnnouncement } from '@/components'
+import {
+  Button,
+  EmptyState,
+  useAnnouncement,
+  useIsKeyboardVisible,
+} from '@/components'
 import type { Condition } from '@/features/search/conditions'
 import { spacing } from '@/theme'
 
@@ -34,13 +39,15 @@ export function NoResults({
 }: NoResultsProps): ReactElement {
   const { t } = useTranslation('search')
   const [condition, secondCondition] = conditions
+  const isKeyboardVisible = useIsKeyboardVisible()
   useAnnouncement(t('empty.title'))
 
   return (
     <ScrollView {...useScrollProps()}>
       <CoverageBanner />
       <EmptyState
-        icon="search-x"
+        // Without the icon, the offers fit above the keyboard.
+        icon={isKeyboardVisible ? undefined : 'search-x'}
         title={t('empty.title')}
         message={t(`empty.advice.${selectAdvice(conditions)}`)}
         style={styles.emptyState}

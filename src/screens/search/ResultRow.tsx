@@ -44,16 +44,14 @@ export function ResultRow({
         <View style={styles.names}>
           <MarkedText
             variant="headline"
-            numberOfLines={1}
+            numberOfLines={2}
             text={title}
             ranges={markTerms(title, query.terms)}
           />
           <MarkedText
             variant="callout"
             tone="muted"
-            numberOfLines={1}
-            // The date at the end stays visible beside a long event name.
-            ellipsizeMode="middle"
+            numberOfLines={2}
             text={[recap.event, formatDayLabel(recap.dayKey)]
               .filter(Boolean)
               .join(' · ')}
@@ -96,10 +94,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     columnGap: spacing.lg,
     rowGap: spacing.md,
   },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: spacing.xxs },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: spacing.xxs },
   excerpt: { lineHeight: 24 },
   chips: {
     flexDirection: 'row',
