@@ -111,6 +111,15 @@ export function buildActionItem(
 }
 
 /** Builds a `ready` card. */
+export const UNREAD_CARD_FIELDS = {
+  name: null,
+  company: null,
+  title: null,
+  phone: null,
+  email: null,
+  website: null,
+}
+
 export function buildCard(overrides: Partial<Card> = {}): Card {
   const { id = generateId('card') } = overrides
   return {

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 
 import type { Card } from '@/api/generated'
 
-import { buildCard, buildRecap } from '../builders'
+import { buildCard, buildRecap, UNREAD_CARD_FIELDS } from '../builders'
 import { drawCardImages } from './support/cardImages'
 import { expect, test } from './support/fixtures'
 
@@ -38,14 +38,6 @@ const RECAPS = PEOPLE.map(([, vendorName], index) =>
     cardIds: index === 0 ? ['card0'] : [],
   })
 )
-const UNREAD = {
-  name: null,
-  company: null,
-  title: null,
-  phone: null,
-  email: null,
-  website: null,
-}
 
 let images: Record<string, Buffer>
 
@@ -96,7 +88,9 @@ test('Cards, loading', async ({ page, phone, capture }) => {
 })
 
 test('Cards, offline', async ({ page, phone, openWithRecords, capture }) => {
-  await openWithRecords(buildRecords({}, { ...UNREAD, status: 'queued' }))
+  await openWithRecords(
+    buildRecords({}, { ...UNREAD_CARD_FIELDS, status: 'queued' })
+  )
   await phone.setAirplaneMode(true)
   await openCardsTab(page)
   await capture('cards-offline')
@@ -112,8 +106,8 @@ test('Cards with unread cards, long names and other scripts', async ({
 }) => {
   await openWithRecords(
     buildRecords(
-      { ...UNREAD, status: 'reading' },
-      { ...UNREAD, status: 'failed', errorCode: 'timeout' },
+      { ...UNREAD_CARD_FIELDS, status: 'reading' },
+      { ...UNREAD_CARD_FIELDS, status: 'failed', errorCode: 'timeout' },
       { name: '陈伟林', company: '广州瀚瑞精密机械设备进出口有限公司' },
       {
         name: 'Maximiliane von Hohenberg-Lichtenstein',
@@ -233,7 +227,7 @@ for (const [name, status] of [
   ['nothing-read', 'ready'],
 ] as const) {
   test(`Card Review, ${name}`, async ({ page, openWithRecords, capture }) => {
-    await openWithRecords(buildRecords({ ...UNREAD, status }))
+    await openWithRecords(buildRecords({ ...UNREAD_CARD_FIELDS, status }))
     await openCard(page, /^(New|Unnamed) card/)
     await capture(`card-review-${name}`)
   })

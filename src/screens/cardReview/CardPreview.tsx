@@ -35,7 +35,7 @@ export function CardPreview({
       aria-label={t('image.view')}
       feedback="fade"
       onPress={openImage}
-      style={[styles.preview, isCompact && styles.compact]}
+      style={[styles.preview, isCompact ? styles.compact : styles.full]}
     >
       {isCompact ? (
         <>
@@ -55,14 +55,15 @@ export function CardPreview({
 const useStyles = createThemedStyles(({ colors }) => ({
   preview: {
     alignItems: 'center',
-    padding: spacing.xl,
     borderRadius: radii.card,
     backgroundColor: colors.bg.muted,
   },
+  // The image gives up height so that the form fits without scrolling.
+  full: { flexGrow: 1, minHeight: 140, maxHeight: 196, padding: spacing.xl },
   compact: { flexDirection: 'row', gap: spacing.lg, padding: 14 },
   image: {
-    width: '100%',
-    maxWidth: 288,
+    flex: 1,
+    maxWidth: '100%',
     aspectRatio: CARD_ASPECT_RATIO,
     borderRadius: radii.chip,
   },

@@ -8,6 +8,7 @@ import {
   Banner,
   Button,
   Footer,
+  IconButton,
   NavBar,
   TextButton,
   useIsKeyboardVisible,
@@ -79,12 +80,23 @@ export function CardReview({
 
   return (
     <>
-      <NavBar
-        title={t('review.title')}
-        textAction={
-          <TextButton label={t('review.retake')} onPress={retakePhoto} />
-        }
-      />
+      {isFirstReview ? (
+        <NavBar
+          title={t('review.title')}
+          textAction={
+            <TextButton label={t('review.retake')} onPress={retakePhoto} />
+          }
+        />
+      ) : (
+        <NavBar title={t('review.title')}>
+          <IconButton
+            icon="camera"
+            label={t('review.retake')}
+            onPress={retakePhoto}
+          />
+          <DeleteCardButton cardId={card.id} />
+        </NavBar>
+      )}
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
@@ -103,10 +115,9 @@ export function CardReview({
           />
         )}
         <CardPreview card={card} isCompact={contacts.isDenied} />
-        <ReadingStatus card={card} />
+        <ReadingStatus card={card} onRetake={retakePhoto} />
         <CardFieldList form={form} hasContactActions={!isFirstReview} />
         <LinkedRecapsRow cardId={card.id} />
-        {!isFirstReview && <DeleteCardButton cardId={card.id} />}
       </ScrollView>
       <Footer>
         {hasDetails(form.details) && !isKeyboardVisible && (
@@ -126,6 +137,7 @@ export function CardReview({
 
 const styles = StyleSheet.create({
   content: {
+    flexGrow: 1,
     gap: spacing.lg,
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.gutter,

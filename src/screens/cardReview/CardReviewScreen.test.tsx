@@ -2,13 +2,13 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import { describe, expect, it } from 'vitest'
 
 import type { Card } from '@/api/generated'
-import { buildCard, buildRecap } from '@test/builders'
-import { pressControl, typeText, UNREAD_FIELDS } from '@test/cardHelpers'
+import { buildCard, buildRecap, UNREAD_CARD_FIELDS } from '@test/builders'
 import type { TestAccountOptions } from '@test/openTestAccount'
 import { renderApp } from '@test/renderApp'
+import { pressControl, typeText } from '@test/screenHelpers'
 
 const CARD_ID = 'mei'
-const READING = { ...UNREAD_FIELDS, status: 'reading' } as const
+const READING = { ...UNREAD_CARD_FIELDS, status: 'reading' } as const
 const TWO_NUMBERS = { phone: '+1 202 555 0142; +1 202 555 0177' }
 const ONLINE = { isOnline: true }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ListRow, RowGroup, useConfirm } from '@/components'
+import { IconButton, useConfirm } from '@/components'
 import { useLocalWrite } from '@/features/recaps/useLocalWrite'
 import { useAccount } from '@/services/hooks'
 
@@ -23,13 +23,10 @@ export function DeleteCardButton({ cardId }: { cardId: string }): ReactElement {
   }
 
   return (
-    <RowGroup>
-      <ListRow
-        icon="trash-2"
-        tone="danger"
-        title={t('deletion.action')}
-        onPress={deleteCard}
-      />
-    </RowGroup>
+    <IconButton
+      icon="trash-2"
+      label={t('deletion.action')}
+      onPress={deleteCard}
+    />
   )
 }

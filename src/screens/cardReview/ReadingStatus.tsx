@@ -18,12 +18,16 @@ const DESCRIBED_FAILURES: Record<string, 'image' | 'limit' | undefined> = {
   processing_limit: 'limit',
 }
 
+interface ReadingStatusProps {
+  card: CardView
+  onRetake(): void
+}
+
 /** Says why the fields are not filled in, and what to do about it. */
 export function ReadingStatus({
   card,
-}: {
-  card: CardView
-}): ReactElement | null {
+  onRetake,
+}: ReadingStatusProps): ReactElement | null {
   const { t } = useTranslation('cards')
   const { uploads } = useAccount()
   const awaitWrite = useLocalWrite()
@@ -46,10 +50,15 @@ export function ReadingStatus({
       <Banner
         title={t('status.failed.title')}
         message={t(`status.failed.${cause}`)}
-        action={{
-          label: t('retry', { ns: 'common' }),
-          onPress: () => awaitWrite(uploads.retryProcessing('card', card.id)),
-        }}
+        action={
+          cause === 'image'
+            ? { label: t('review.retake'), onPress: onRetake }
+            : {
+                label: t('retry', { ns: 'common' }),
+                onPress: () =>
+                  awaitWrite(uploads.retryProcessing('card', card.id)),
+              }
+        }
       />
     )
   }

@@ -34,7 +34,7 @@ export function CardFrame(): ReactElement {
           />
         ))}
       </View>
-      <View style={[styles.margin, styles.hintArea]}>
+      <View style={styles.margin}>
         <View style={styles.hint}>
           <Text variant="callout" weight="semibold" isCentered>
             {t('scan.hint')}
@@ -69,8 +69,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: radii.card,
     borderColor: colors.fg.onSolid,
   },
-  hintArea: { justifyContent: 'center' },
   hint: {
+    marginTop: spacing.xxl,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.xl,
     borderRadius: radii.pill,

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { NavBar, Screen } from '@/components'
+import { NavBar, Screen, useToast } from '@/components'
 import { useCameraAccess } from '@/features/cards/useCameraAccess'
 import { useCardScan } from '@/features/cards/useCardScan'
 import { useLocalWrite } from '@/features/recaps/useLocalWrite'
@@ -21,6 +21,7 @@ export function CardScanScreen({
   const { permissions } = useDevice()
   const { database } = useAccount()
   const awaitWrite = useLocalWrite()
+  const showToast = useToast()
   const access = useCameraAccess()
   const [isCameraMissing, setIsCameraMissing] = useState(false)
   const scan = useCardScan(params, openReview)
@@ -32,6 +33,7 @@ export function CardScanScreen({
     }
     // The open review switches to the new card first, which keeps what the user has typed in it.
     navigation.popTo('CardReview', { cardId }, { merge: true })
+    if (params.isReplacedCardSaved) showToast(t('review.photoReplaced'))
     void awaitWrite(database.deleteCard(params.replacedCardId))
   }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
-import { memo } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { PixelRatio, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 
 import { Icon, Text } from '@/components'
@@ -9,8 +9,8 @@ import { CardRow } from '@/features/cards/components/CardRow'
 import type { CardView } from '@/services/records'
 import { spacing } from '@/theme'
 
-// Below this width the mark's text would take the room of the name.
-const MIN_WIDTH_FOR_MARK_TEXT = 360
+// Wider than this share of the screen, the mark's text would truncate most names.
+const MAX_MARK_TEXT_SHARE = 0.21
 
 export const CardListRow = memo(function CardListRow({
   card,
@@ -19,29 +19,36 @@ export const CardListRow = memo(function CardListRow({
 }) {
   const { t } = useTranslation('cards')
   const navigation = useNavigation()
-  const { width } = useSafeAreaFrame()
-  const hasMarkText =
-    width / PixelRatio.getFontScale() >= MIN_WIDTH_FOR_MARK_TEXT
-
   return (
     <CardRow
       card={card}
       trailingLabel={card.savedToDevice ? t('row.inContacts') : undefined}
       onPress={() => navigation.navigate('CardReview', { cardId: card.id })}
     >
-      {card.savedToDevice && (
-        <View style={styles.mark}>
-          <Icon name="user-round-check" size={16} tone="muted" />
-          {hasMarkText && (
-            <Text variant="caption" tone="muted">
-              {t('row.inContacts')}
-            </Text>
-          )}
-        </View>
-      )}
+      {card.savedToDevice && <InContactsMark />}
     </CardRow>
   )
 })
+
+function InContactsMark() {
+  const { t } = useTranslation('cards')
+  const frame = useSafeAreaFrame()
+  const [textWidth, setTextWidth] = useState(0)
+  return (
+    <View style={styles.mark}>
+      <Icon name="user-round-check" size={16} tone="muted" />
+      {textWidth <= frame.width * MAX_MARK_TEXT_SHARE && (
+        <Text
+          variant="caption"
+          tone="muted"
+          onLayout={({ nativeEvent }) => setTextWidth(nativeEvent.layout.width)}
+        >
+          {t('row.inContacts')}
+        </Text>
+      )}
+    </View>
+  )
+}
 
 const styles = StyleSheet.create({
   mark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

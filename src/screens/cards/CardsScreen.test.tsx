@@ -2,10 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import { describe, expect, it } from 'vitest'
 
 import { buildCard, buildRecap } from '@test/builders'
-import { pressControl, typeText } from '@test/cardHelpers'
 import type { FakeDevice } from '@test/fakes'
 import type { TestAccountOptions } from '@test/openTestAccount'
 import { renderApp } from '@test/renderApp'
+import { pressControl, typeText } from '@test/screenHelpers'
 
 const MEI = buildCard({ id: 'mei' })
 const ELIF = buildCard({ id: 'elif', name: 'Elif Aydın', company: 'Denizra' })
@@ -118,6 +118,15 @@ describe('scanning', () => {
     await pressControl('Library')
 
     expect(await screen.findByText(/isn’t an image/)).toBeOnTheScreen()
+  })
+
+  it('names a full disk as the cause of a failed crop', async () => {
+    const { device } = await openCards()
+    device.disk.isFull = true
+
+    await pressControl('Library')
+
+    expect(await screen.findByText(/free space/)).toBeOnTheScreen()
   })
 
   it('reports a failed capture', async () => {

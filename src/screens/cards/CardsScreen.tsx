@@ -73,7 +73,7 @@ export function CardsScreen(): ReactElement {
             />
             <PanelPrimaryButton
               icon="scan-line"
-              label={t('scan.title')}
+              label={t('scan.action')}
               onPress={openCamera}
             />
           </ActionPanel>

@@ -45,7 +45,7 @@ export function LinkCardSheet({
         <Button
           variant="secondary"
           icon="scan-line"
-          label={t('scan.title')}
+          label={t('scan.action')}
           onPress={scanCard}
         />
       }

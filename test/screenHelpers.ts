@@ -1,14 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
-export const UNREAD_FIELDS = {
-  name: null,
-  company: null,
-  title: null,
-  phone: null,
-  email: null,
-  website: null,
-}
-
 export async function pressControl(name: string | RegExp, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, { name }))
 }
