@@ -2,6 +2,8 @@ import type { StoreApi } from 'zustand'
 
 import type { AccountServices, SessionService } from '@/services/types'
 
+import type { FakeDevice } from './fakes'
+
 /** Resolves once `isReached` holds for the store's state. It uses no timer. */
 export function waitForState<State>(
   store: StoreApi<State>,
@@ -33,4 +35,10 @@ export async function restoreAccount(
   const account = getAccount(session)
   await waitForState(account.database.store, (state) => state.isLoaded)
   return account
+}
+
+export function listStoredKeys(device: FakeDevice): string[] {
+  return [...device.disk.databases.values()].flatMap((values) => [
+    ...values.keys(),
+  ])
 }

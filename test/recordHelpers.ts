@@ -1,4 +1,4 @@
-import { vi } from 'vitest'
+import { beforeEach, vi } from 'vitest'
 
 import type { RecapView } from '@/services/records'
 import type { AccountServices, NewRecap } from '@/services/types'
@@ -40,6 +40,14 @@ export function getRecap(
   id: string
 ): RecapView | undefined {
   return account.database.store.getState().recaps.get(id)
+}
+
+/** Gives each test of the file fake timers. */
+export function enableFakeTimers(): void {
+  beforeEach(() => {
+    vi.useFakeTimers()
+    return () => vi.useRealTimers()
+  })
 }
 
 /** Runs the fake timers for `durationMs`, and all work that they or earlier calls started. */

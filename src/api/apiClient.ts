@@ -1,14 +1,18 @@
-import { isAxiosError } from 'axios'
+import { AxiosError, isAxiosError } from 'axios'
 import { ZodError } from 'zod'
 
 import type { DeviceServices } from '@/device'
 
 import { createClient } from './generated/client'
 import type { Client, RequestOptions } from './generated/client'
-import { createNetworkError, createResponseError } from './requestError'
-import type { RequestError } from './requestError'
+import {
+  createInvalidResponseError,
+  createNetworkError,
+  createResponseError,
+  RequestError,
+} from './requestError'
 
-const REQUEST_TIMEOUT_MS = 10_000
+export const REQUEST_TIMEOUT_MS = 10_000
 
 /** Runs `sendRequest` with an access token, and once more with a new one after a 401. */
 export type Authorize = <T>(
@@ -29,11 +33,13 @@ export function reportRequestError(
 
 // An axios error holds the request's body and token, so it never leaves this module.
 function convertError(error: unknown): RequestError {
-  if (error instanceof ZodError) return createResponseError(200, null)
+  if (error instanceof RequestError) return error
+  if (error instanceof ZodError) return createInvalidResponseError()
+  if (!isAxiosError(error)) return createNetworkError()
   // React Native reports a connection that breaks mid-response with status 0.
-  return isAxiosError(error) && error.response && error.response.status >= 300
+  return error.response && error.response.status >= 300
     ? createResponseError(error.response.status, error.response.data)
-    : createNetworkError()
+    : createNetworkError(error.code === AxiosError.ECONNABORTED)
 }
 
 /** Creates a client for the generated SDK. Without `authorize` it serves public routes only. */
@@ -51,7 +57,16 @@ export function createApiClient(
     const sendOperation = (options: RequestOptions) => {
       async function sendRequest(accessToken?: string) {
         try {
-          return await client.request({ ...options, method, auth: accessToken })
+          const response = await client.request({
+            ...options,
+            method,
+            auth: accessToken,
+          })
+          // An operation without a body has no schema that would refuse a captive portal's page.
+          if (!options.responseType && response.status !== 204) {
+            throw createInvalidResponseError()
+          }
+          return response
         } catch (cause) {
           const error = convertError(cause)
           reportRequestError(device, { method, route: options.url }, error)

@@ -4,7 +4,11 @@ import { reportRequestError } from './apiClient'
 import type { Authorize } from './apiClient'
 import { zStoredMedia } from './generated/zod.gen'
 import { parseJson } from './parseJson'
-import { createNetworkError, createResponseError } from './requestError'
+import {
+  createInvalidResponseError,
+  createNetworkError,
+  createResponseError,
+} from './requestError'
 
 /** The API calls that move files, which the device streams. Each rejects with a `RequestError`. */
 export interface FileApi {
@@ -60,7 +64,7 @@ export function createFileApi(
       const route = '/media/{key}'
       const body = await transferFile({ method: 'PUT', route, key, path })
       const storedMedia = zStoredMedia.safeParse(body).data
-      if (!storedMedia) throw createResponseError(200, null)
+      if (!storedMedia) throw createInvalidResponseError()
       return storedMedia.size
     },
     async downloadMedia(key, path) {

@@ -5,6 +5,7 @@ interface RequestFailure {
   message: string
   status?: number
   retryAt?: string
+  isTimeout?: boolean
 }
 
 /** A failed API call. Screens translate `code` and fall back to `message`. */
@@ -16,17 +17,20 @@ export class RequestError extends Error {
   readonly status: number | null
   /** With status 429, the earliest time at which the request can succeed. */
   readonly retryAt: string | null
+  readonly isTimeout: boolean
 
-  constructor({ code, message, status, retryAt }: RequestFailure) {
+  constructor({ code, message, status, retryAt, isTimeout }: RequestFailure) {
     super(message)
     this.code = code
     this.status = status ?? null
     this.retryAt = retryAt ?? null
+    this.isTimeout = isTimeout ?? false
   }
 }
 
-export function createNetworkError(): RequestError {
+export function createNetworkError(isTimeout = false): RequestError {
   return new RequestError({
+    isTimeout,
     code: 'network',
     message: 'Can’t reach Boothnote. Check your connection and try again.',
   })
@@ -42,6 +46,11 @@ export function createResponseError(
     message: 'Boothnote is unavailable right now. Try again in a moment.',
   }
   return new RequestError({ ...failure, status })
+}
+
+/** For a response with a success status that the API did not write, such as a captive portal's. */
+export function createInvalidResponseError(): RequestError {
+  return createResponseError(200, null)
 }
 
 /** Wraps a failure of the phone itself, such as a full disk, with the code `internal`. */

@@ -145,6 +145,8 @@ export interface SessionService {
   /** Works offline. Erases the local copy, except unsent records and their files. */
   signOut(): Promise<void>
   deleteAccount(): Promise<void>
+  /** Erases what an expired session left on this phone, unsent records included. */
+  eraseExpiredAccount(): Promise<void>
   /** Stops timers, sockets and subscriptions, and erases nothing. */
   close(): void
 }

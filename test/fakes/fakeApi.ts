@@ -1,4 +1,9 @@
-import type { Credentials, PushRequest, Session } from '@/api/generated'
+import type {
+  Credentials,
+  PushRequest,
+  RefreshTokenRequest,
+  Session,
+} from '@/api/generated'
 
 import type { FakeDevice } from './fakeDevice'
 import { createFakeRows } from './fakeRows'
@@ -17,10 +22,13 @@ export interface FakeRequest {
   params: Record<string, string | undefined>
 }
 
-/** Returning undefined leaves the request to the default handler. */
+/** Returning undefined leaves the request to the default handler, which `runDefault` also runs. */
 type Handler = (
-  request: FakeRequest
+  request: FakeRequest,
+  runDefault: () => FakeResponse
 ) => FakeOutcome | undefined | Promise<FakeOutcome | undefined>
+
+type DefaultHandler = (request: FakeRequest) => FakeResponse
 
 export function buildFailure(
   status: number,
@@ -55,13 +63,15 @@ export function createFakeApi(device: FakeDevice) {
   const requests: (FakeRequest & { operation: string })[] = []
   const sockets: FakeSocket[] = []
   const accessTokens = new Set<string | undefined>()
+  // The tokens of the newest session, which is the only open one.
+  const refreshTokens = new Set<string>()
   let user = { id: 'user-buyer', email: TEST_CREDENTIALS.email }
   let tokenCount = 0
-  let isSessionOpen = false
 
   function issueTokens(): FakeResponse {
     tokenCount += 1
     accessTokens.add(`access-${tokenCount}`)
+    refreshTokens.add(`refresh-${tokenCount}`)
     const session: Session = {
       accessToken: `access-${tokenCount}`,
       refreshToken: `refresh-${tokenCount}`,
@@ -73,12 +83,16 @@ export function createFakeApi(device: FakeDevice) {
   function openSession({ body }: FakeRequest): FakeResponse {
     const { email } = body as Credentials
     user = { id: `user-${email.split('@')[0]}`, email }
-    isSessionOpen = true
+    refreshTokens.clear()
     return issueTokens()
   }
 
+  function isSessionOpen({ body }: FakeRequest): boolean {
+    return refreshTokens.has((body as RefreshTokenRequest).refreshToken)
+  }
+
   function endSession(): FakeResponse {
-    isSessionOpen = false
+    refreshTokens.clear()
     accessTokens.clear()
     return { status: 204 }
   }
@@ -90,7 +104,7 @@ export function createFakeApi(device: FakeDevice) {
     }
   }
 
-  const defaultHandlers: Record<string, Handler> = {
+  const defaultHandlers: Record<string, DefaultHandler> = {
     'POST /auth/sign-in': (request) =>
       (request.body as Credentials).password === TEST_CREDENTIALS.password
         ? openSession(request)
@@ -104,9 +118,12 @@ export function createFakeApi(device: FakeDevice) {
     },
     'POST /auth/password-reset': () => ({ status: 204 }),
     'POST /auth/password-reset/confirm': openSession,
-    'POST /auth/refresh': () =>
-      isSessionOpen ? issueTokens() : buildFailure(401, 'session_expired'),
-    'POST /auth/sign-out': endSession,
+    'POST /auth/refresh': (request) =>
+      isSessionOpen(request)
+        ? issueTokens()
+        : buildFailure(401, 'session_expired'),
+    'POST /auth/sign-out': (request) =>
+      isSessionOpen(request) ? endSession() : { status: 204 },
     'DELETE /account': endSession,
     'GET /sync': ({ params }) => ({
       status: 200,
@@ -148,11 +165,11 @@ export function createFakeApi(device: FakeDevice) {
         return buildFailure(401, 'unauthorized')
       }
       requests.push({ operation, body, params })
-      return (
-        (await handlers.get(operation)?.({ body, params })) ??
-        (await defaultHandlers[operation]?.({ body, params })) ??
+      const runDefault = () =>
+        defaultHandlers[operation]?.({ body, params }) ??
         buildFailure(404, 'not_found')
-      )
+      const handler = handlers.get(operation)
+      return (await handler?.({ body, params }, runDefault)) ?? runDefault()
     },
     handleSocket(socket) {
       if (!device.network.isOnline) return socket.close(1006)

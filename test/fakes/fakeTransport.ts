@@ -4,6 +4,8 @@ import type { AxiosResponse, InternalAxiosRequestConfig } from 'axios'
 export interface FakeResponse {
   status: number
   body?: unknown
+  /** How long the response takes to arrive. A request with a shorter timeout fails. */
+  durationMs?: number
 }
 
 /** `drop` fails the request as a broken connection does. */
@@ -43,6 +45,19 @@ export class FakeSocket {
   }
 }
 
+async function waitForTransfer(
+  durationMs: number,
+  config: InternalAxiosRequestConfig
+): Promise<void> {
+  const timeoutMs = config.timeout || Infinity
+  await new Promise((resolve) =>
+    setTimeout(resolve, Math.min(durationMs, timeoutMs))
+  )
+  if (durationMs > timeoutMs) {
+    throw new AxiosError('Timeout', AxiosError.ECONNABORTED, config)
+  }
+}
+
 async function sendToHost(
   config: InternalAxiosRequestConfig
 ): Promise<AxiosResponse> {
@@ -60,7 +75,8 @@ async function sendToHost(
   if (!outcome || outcome === 'drop') {
     throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)
   }
-  const { status, body } = outcome
+  const { status, body, durationMs } = outcome
+  if (durationMs) await waitForTransfer(durationMs, config)
   const data = ArrayBuffer.isView(body) ? body : JSON.stringify(body)
   const response = { status, statusText: '', data, headers: {}, config }
   if (config.validateStatus?.(status) === false) {

@@ -233,6 +233,9 @@ export type RecapChange = {
     updatedAt: string;
     recordedAt?: string;
     dayKey?: string;
+    /**
+     * Defaults to the offset in recordedAt.
+     */
     utcOffsetMinutes?: number;
     event?: string | null;
     vendorName?: string | null;
@@ -303,6 +306,10 @@ export type PushRequest = {
     actionItems?: Array<ActionItemChange>;
     cards?: Array<CardChange>;
     settings?: SettingsChange;
+    /**
+     * The records of this push that the server has returned before. If it lacks one, as after a restore, an edit is rejected with not_found instead of creating a partial record.
+     */
+    confirmedIds?: Array<string>;
 };
 
 export type PushOutcome = 'applied' | 'superseded' | 'rejected';
@@ -616,7 +623,7 @@ export type DownloadMediaData = {
     body?: never;
     path: {
         /**
-         * `<record id>.<extension>`: aac, m4a or mp4 for a recap; jpg or png for a card.
+         * `<record id>.<extension>`: aac, m4a or mp4 for a recap; jpg, jpeg or png for a card.
          */
         key: string;
     };
@@ -646,7 +653,7 @@ export type UploadMediaData = {
     body: Blob | File;
     path: {
         /**
-         * `<record id>.<extension>`: aac, m4a or mp4 for a recap; jpg or png for a card.
+         * `<record id>.<extension>`: aac, m4a or mp4 for a recap; jpg, jpeg or png for a card.
          */
         key: string;
     };

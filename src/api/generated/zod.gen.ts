@@ -249,7 +249,8 @@ export const zPushRequest = z.object({
     highlights: z.array(zHighlightChange).optional(),
     actionItems: z.array(zActionItemChange).optional(),
     cards: z.array(zCardChange).optional(),
-    settings: zSettingsChange.optional()
+    settings: zSettingsChange.optional(),
+    confirmedIds: z.array(z.string()).optional()
 });
 
 export const zPushOutcome = z.enum([

@@ -187,6 +187,18 @@ describe('failures', () => {
     ])
   })
 
+  it('keeps audio for which the recorder reported no progress', async () => {
+    const { start, controller, recorder, device, getRecaps } =
+      await openRecordingFixture()
+    await start()
+    const [audioPath = ''] = device.disk.files.keys()
+    recorder.durationsMs.set(audioPath, 40_000)
+
+    await controller.stop()
+
+    expect(getRecaps()).toMatchObject([{ durationSec: 40 }])
+  })
+
   it('keeps interrupted audio whose length cannot be measured', async () => {
     const { start, recorder, getRecaps } = await openRecordingFixture()
     await start()

@@ -11,6 +11,7 @@ import {
 import {
   isNearLimit,
   MAX_DURATION_SEC,
+  MIN_DURATION_SEC,
   MIN_FREE_BYTES_TO_CONTINUE,
   MIN_FREE_BYTES_TO_START,
   RECENT_LEVEL_COUNT,
@@ -150,9 +151,11 @@ export function createRecordingController(
     store.setState({ phase: 'stopping' })
     await recorder.stop()
     haptics.trigger('impact')
-    // After an abnormal end the file can be shorter than the timer.
+    // After an abnormal end the file can be shorter than the timer. A stalled timer alone must not
+    // discard a file as too short.
     const measuredMs =
-      stopReason === 'requested'
+      stopReason === 'requested' &&
+      session.durationMs >= MIN_DURATION_SEC * 1000
         ? null
         : await recorder.measureDurationMs(session.audioPath).catch(reportError)
     const marker = {

@@ -11,6 +11,8 @@ const zCheckpoint = z.object({
   /** The server's time minus the phone's. */
   clockOffsetMs: z.number(),
   lastSyncedAt: z.string().nullable(),
+  /** The app version that skipped a row it could not read. */
+  skippedByAppVersion: z.string().optional(),
 })
 
 /** How far the local copy has been pulled. */

@@ -83,6 +83,7 @@ const zUnsentState = z.object({
 function createSchemas(row: z.ZodType, change: z.ZodType) {
   return {
     row,
+    change,
     unsentState: zUnsentState.extend({ change: change.optional() }),
   }
 }
@@ -113,6 +114,19 @@ export function validateEntry(value: unknown): Entry | undefined {
     schemas?.row.safeParse(entry.row).success &&
     (!isUnsent(entry) || schemas.unsentState.safeParse(entry).success)
   return isValid ? entry : undefined
+}
+
+/** Returns the fields of the entry's row that a push can carry. */
+export function getPushableFields({ collection, row }: Entry): object {
+  return SCHEMAS.get(collection)?.change.parse(row) as object
+}
+
+/** Returns undefined unless `row` is a valid row of `collection`. */
+export function parseServerRow(
+  { collection, id }: Pick<Entry, 'collection' | 'id'>,
+  row: unknown
+): Entry | undefined {
+  return validateEntry({ version: FORMAT_VERSION, collection, id, row })
 }
 
 export function createEntry<C extends Collection>(
@@ -146,6 +160,10 @@ export function isInCollection<C extends Collection>(
 export function getRecapId(entry: Entry): string | null {
   if (isItemEntry(entry)) return entry.row.recapId
   return entry.collection === 'recaps' ? entry.id : null
+}
+
+export function getRemoteKey({ row }: MediaEntry): string | null {
+  return 'audioRemoteKey' in row ? row.audioRemoteKey : row.imageRemoteKey
 }
 
 export function isUnsent(entry: Entry): boolean {

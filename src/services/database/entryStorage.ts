@@ -76,7 +76,11 @@ export async function readEntries(
     for (const key of batch) {
       const entry = validateEntry(parseJson(texts[key]))
       if (entry) entries.set(key, entry)
-      else await quarantineEntry(storage, key, texts[key] ?? '')
+      // On a full disk the entry stays where it is, and the next launch tries again.
+      else
+        await quarantineEntry(storage, key, texts[key] ?? '').catch(
+          () => undefined
+        )
     }
   }
   return entries

@@ -40,9 +40,12 @@ export function createLocalDatabase(dependencies: Dependencies): LocalDatabase {
   const { table, store, clock, onEdit } = dependencies
 
   function getEditTime(entry?: Entry): string {
-    const previous = entry?.change ?? entry?.row
-    const minimumMs = previous ? Date.parse(previous.updatedAt) + 1 : 0
-    return new Date(Math.max(clock.getTimeMs(), minimumMs)).toISOString()
+    const earliestTimesMs = [entry?.row, entry?.change].map((previous) =>
+      previous ? Date.parse(previous.updatedAt) + 1 : 0
+    )
+    return new Date(
+      Math.max(clock.getTimeMs(), ...earliestTimesMs)
+    ).toISOString()
   }
 
   function createNewEntry<C extends Collection, F extends Partial<Rows[C]>>(

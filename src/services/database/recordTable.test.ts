@@ -91,6 +91,17 @@ describe('an invalid stored record', () => {
     expect(database.store.getState().recapIds).toEqual(['b'])
   })
 
+  it('does not block the load on a full disk', async () => {
+    const { session, device } = await openTestAccount({ recaps })
+    session.close()
+    getStoredValues(device).set('record/recaps/a', '{"version":')
+    device.disk.isFull = true
+
+    const { database } = await restoreAccount(createTestSession(device))
+
+    expect(database.store.getState().recapIds).toEqual(['b'])
+  })
+
   it('is pulled again if the server has it', async () => {
     const { session, device } = await openTestAccount({
       recaps,

@@ -26,6 +26,7 @@ export interface RecordTable {
   /** Available before `load` finishes. */
   getSettings(): EntryOf<'settings'>
   getItems(recapId: string): readonly ItemEntry[]
+  getAllEntries(): Entry[]
   getUnsentEntries(): Entry[]
   /** Stores `entry` unless its key exists. Does not wait for `load`. */
   insert(entry: Entry): Promise<void>
@@ -36,8 +37,8 @@ export interface RecordTable {
   write(buildEntries: () => Entry[]): Promise<void>
   /** Reports the entries of each write, and every entry after `load`. */
   subscribe(listener: (entries: readonly Entry[]) => void): void
-  /** Finishes the queued writes and rejects later ones. */
-  close(): Promise<void>
+  /** Resolves once the queued writes have settled. */
+  flush(): Promise<void>
 }
 
 export async function openRecordTable(
@@ -51,7 +52,6 @@ export async function openRecordTable(
   const runSerially = createSerialQueue()
   let loading: Promise<void> | undefined
   let isLoaded = false
-  let isClosed = false
 
   const defaultSettings = createEntry('settings', SETTINGS_ID, initialSettings)
   const settingsKey = getEntryKey(defaultSettings)
@@ -92,7 +92,6 @@ export async function openRecordTable(
   }
 
   async function commitEntries(changedEntries: Entry[]): Promise<void> {
-    if (isClosed) throw new Error('The record table is closed')
     if (changedEntries.length === 0) return
     await writeEntries(storage, changedEntries)
     changedEntries.forEach(storeInMemory)
@@ -112,6 +111,7 @@ export async function openRecordTable(
       entries.get(getEntryKey({ collection, id })) as EntryOf<C> | undefined,
     getSettings: () => entries.get(settingsKey) as EntryOf<'settings'>,
     getItems: (recapId) => itemsByRecapId.get(recapId) ?? [],
+    getAllEntries: () => [...entries.values()],
     getUnsentEntries: () => [...unsentEntries.values()],
     insert: (entry) =>
       runSerially(async () => {
@@ -120,9 +120,6 @@ export async function openRecordTable(
       }),
     write: (buildEntries) => runSerially(() => commitEntries(buildEntries())),
     subscribe: (listener) => listeners.push(listener),
-    close: () =>
-      runSerially(async () => {
-        isClosed = true
-      }),
+    flush: () => runSerially(async () => undefined),
   }
 }

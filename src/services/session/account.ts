@@ -3,9 +3,11 @@ import { createStore } from 'zustand/vanilla'
 import { createApiClient } from '@/api/apiClient'
 import { createFileApi } from '@/api/fileApi'
 import type { User } from '@/api/generated'
+import { createSyncApi } from '@/api/syncApi'
 import type { DeviceServices, Unsubscribe } from '@/device'
 
 import { readCheckpoint } from '../database/checkpoint'
+import { createClosableStorage } from '../database/closableStorage'
 import { createLocalDatabase } from '../database/localDatabase'
 import { createLocalValues } from '../database/localValues'
 import { createRecordStore } from '../database/recordStore'
@@ -64,7 +66,8 @@ export async function openAccount(
     updatedAt,
   }
 
-  const storage = openAccountStorage(device, user.id)
+  const storage = createClosableStorage(openAccountStorage(device, user.id))
+  const directories = getMediaDirectories(user.id)
   const checkpoint = await readCheckpoint(storage)
   const table = await openRecordTable(storage, settings)
   const records = createRecordStore(table)
@@ -84,10 +87,13 @@ export async function openAccount(
     progress: null,
   }))
   const replicator = createReplicator({
-    client,
+    device,
+    syncApi: createSyncApi(client),
     storage,
     table,
     clock,
+    unsentDirectory: directories.unsent,
+    onRequeue: () => syncLoop.requestSync(),
     onEditLost: () => lostEditListeners.forEach((listener) => listener()),
   })
   const syncLoop = createSyncLoop({
@@ -103,7 +109,6 @@ export async function openAccount(
     onChange: syncLoop.requestSync,
   })
 
-  const directories = getMediaDirectories(user.id)
   const media = createMediaStore({ device, directories, table, fileApi })
   const uploads = createUploadQueue({
     table,
@@ -176,6 +181,9 @@ export async function openAccount(
       uploads.stop()
       socket.stop()
     },
-    closeStorage: table.close,
+    async closeStorage() {
+      await table.flush()
+      await storage.close()
+    },
   }
 }

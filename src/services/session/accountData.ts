@@ -5,7 +5,7 @@ import { getRecapId, isUnsent } from '../database/entry'
 import type { Entry } from '../database/entry'
 import { readEntries, removeKeys } from '../database/entryStorage'
 import { isErasableValueKey } from '../database/localValues'
-import { getMediaDirectories } from '../upload/mediaPaths'
+import { getMediaDirectories, getOwnerId } from '../upload/mediaPaths'
 
 export function openAccountStorage(
   device: DeviceServices,
@@ -14,7 +14,7 @@ export function openAccountStorage(
   return device.openStorage(`account-${userId}`)
 }
 
-/** Erases what the server can restore. A recap with anything unsent stays with all its items. */
+/** Erases what the server can restore. A recap with anything unsent stays with its items and audio. */
 export async function eraseSyncedData(
   device: DeviceServices,
   userId: string
@@ -37,7 +37,14 @@ export async function eraseSyncedData(
   await removeKeys(storage, erasedKeys)
 
   const directories = getMediaDirectories(userId)
-  await device.files.remove(directories.cache)
+  const keptIds = new Set(
+    [...entries.values()].filter(isKept).map(({ id }) => id)
+  )
+  for (const { name } of await device.files.listFiles(directories.cache)) {
+    if (!keptIds.has(getOwnerId(name))) {
+      await device.files.remove(`${directories.cache}/${name}`)
+    }
+  }
   await device.files.remove(directories.export)
 }
 

@@ -5,14 +5,21 @@ import * as api from '@/api/generated'
 import type { Session, User } from '@/api/generated'
 import type { DeviceServices } from '@/device'
 
+import { removeCheckpoint } from '../database/checkpoint'
 import { createSerialQueue } from '../scheduling/serialQueue'
 import type { Credentials, SessionService, SessionState } from '../types'
 import { openAccount } from './account'
 import type { Account } from './account'
-import { eraseAllData, eraseSyncedData } from './accountData'
+import {
+  eraseAllData,
+  eraseSyncedData,
+  openAccountStorage,
+} from './accountData'
+import { createSessionRevoker } from './sessionRevoker'
 import { createSessionStorage } from './sessionStorage'
 import { createTokenManager } from './tokenManager'
 import type { InitialTokens } from './tokenManager'
+import { createTokenStorage } from './tokenStorage'
 
 function trimEmail({ email, password }: Credentials): Credentials {
   return { email: email.trim(), password }
@@ -25,14 +32,22 @@ export function createSessionService(
   const store = createStore<SessionState>(() => ({ phase: 'restoring' }))
   const client = createApiClient(device)
   const sessionStorage = createSessionStorage(device)
+  const tokenStorage = createTokenStorage(device.keychain)
+  const revoker = createSessionRevoker(device, client, tokenStorage)
   const runSerially = createSerialQueue()
+  // An expired account stays here with open storage, so that a running recording is saved.
   let account: Account | null = null
   let isClosed = false
 
   function enterSignedOutPhase(expiredSessionEmail: string | null): void {
     account?.stop()
-    account = null
     store.setState({ phase: 'signedOut', expiredSessionEmail }, true)
+  }
+
+  async function closeAccount(): Promise<void> {
+    account?.stop()
+    await account?.closeStorage()
+    account = null
   }
 
   async function enterSignedInPhase(
@@ -41,27 +56,42 @@ export function createSessionService(
   ): Promise<void> {
     const tokens = createTokenManager({
       publicClient: client,
-      sessionStorage,
+      tokenStorage,
       userId: user.id,
       initialTokens,
       onExpiry: () => enterSignedOutPhase(user.email),
     })
-    account?.stop()
     account = await openAccount({ device, user, tokens, getPhoneTimeMs })
     if (isClosed) return
     account.start()
+    revoker.start()
     store.setState({ phase: 'signedIn', account: account.services }, true)
   }
 
+  async function eraseSyncedCopy(keptUserId?: string): Promise<void> {
+    const ownerId = await sessionStorage.readCopyOwnerId()
+    if (ownerId === undefined || ownerId === keptUserId) return
+    await eraseSyncedData(device, ownerId)
+    await sessionStorage.removeCopyOwnerId()
+  }
+
+  /** Every launch without a user repeats this, in case the app was killed during it. */
+  async function finishSignOut(): Promise<void> {
+    await tokenStorage.endToken()
+    if (!isClosed) revoker.start()
+    await eraseSyncedCopy()
+  }
+
   async function restoreSession(): Promise<void> {
+    await closeAccount()
     const user = await sessionStorage.readUser()
     if (!user) {
-      await sessionStorage.removeRefreshToken()
+      await finishSignOut()
       return enterSignedOutPhase(null)
     }
     // An unreadable keychain does not keep the user from the local copy; refresh reads it again.
-    const refreshToken = await sessionStorage
-      .readRefreshToken(user.id)
+    const refreshToken = await tokenStorage
+      .readToken(user.id)
       .catch(() => undefined)
     if (refreshToken === null) return enterSignedOutPhase(user.email)
     await enterSignedInPhase(user, {
@@ -75,28 +105,28 @@ export function createSessionService(
   ): Promise<void> {
     const { user, accessToken, refreshToken } = (await request).data
     await runSerially(async () => {
-      // An expired session leaves its local copy behind for the same user's next sign-in.
-      const previousUser = await sessionStorage.readUser()
-      if (previousUser && previousUser.id !== user.id) {
-        await eraseSyncedData(device, previousUser.id)
-      }
+      await closeAccount()
+      // An expired session's copy serves the same user. A full pull compares it with the server's.
+      await eraseSyncedCopy(user.id)
+      await removeCheckpoint(openAccountStorage(device, user.id))
+      await tokenStorage.endToken()
       await sessionStorage.writeUser(user)
-      await sessionStorage.writeRefreshToken(user.id, refreshToken)
+      await tokenStorage.writeToken(user.id, refreshToken)
       await enterSignedInPhase(user, { accessToken, refreshToken })
     })
   }
 
-  function endSession(
-    endedAccount: Account,
-    eraseData: typeof eraseAllData
-  ): Promise<void> {
-    endedAccount.stop()
+  function endSession({ erasesUnsentData = false } = {}): Promise<void> {
+    account?.stop()
     return runSerially(async () => {
       try {
-        await sessionStorage.removeRefreshToken()
-        await endedAccount.closeStorage()
-        await eraseData(device, endedAccount.services.user.id)
+        await closeAccount()
+        if (erasesUnsentData) {
+          const ownerId = await sessionStorage.readCopyOwnerId()
+          if (ownerId !== undefined) await eraseAllData(device, ownerId)
+        }
         await sessionStorage.removeUser()
+        await finishSignOut()
       } finally {
         enterSignedOutPhase(null)
       }
@@ -131,22 +161,18 @@ export function createSessionService(
           body: { ...trimEmail(credentials), code },
         })
       ),
-    async signOut() {
-      if (!account) return
-      void account.tokens.revokeSession()
-      await endSession(account, eraseSyncedData)
-    },
+    signOut: () => endSession(),
     async deleteAccount() {
       if (!account) return
-      const deletedAccount = account
-      const { authorizeFinalRequest } = deletedAccount.tokens
       await api.deleteAccount({
-        client: createApiClient(device, authorizeFinalRequest),
+        client: createApiClient(device, account.tokens.authorizeFinalRequest),
       })
-      await endSession(deletedAccount, eraseAllData)
+      await endSession({ erasesUnsentData: true })
     },
+    eraseExpiredAccount: () => endSession({ erasesUnsentData: true }),
     close() {
       isClosed = true
+      revoker.stop()
       account?.stop()
     },
   }

@@ -3,13 +3,10 @@ import { buildRecap } from '@test/builders'
 import { buildFailure } from '@test/fakes'
 import { createTestSession, openTestAccount } from '@test/openTestAccount'
 import type { TestAccount } from '@test/openTestAccount'
-import { advanceTime } from '@test/recordHelpers'
-import { beforeEach, describe, expect, it, vi } from 'vitest'
+import { advanceTime, enableFakeTimers } from '@test/recordHelpers'
+import { describe, expect, it } from 'vitest'
 
-beforeEach(() => {
-  vi.useFakeTimers()
-  return () => vi.useRealTimers()
-})
+enableFakeTimers()
 
 async function refreshTokens({ api, account }: TestAccount): Promise<void> {
   await advanceTime()

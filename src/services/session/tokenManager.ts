@@ -1,9 +1,9 @@
 import type { Authorize } from '@/api/apiClient'
-import { refreshSession, signOut } from '@/api/generated'
+import { refreshSession } from '@/api/generated'
 import type { Client } from '@/api/generated/client'
 import { RequestError } from '@/api/requestError'
 
-import type { SessionStorage } from './sessionStorage'
+import type { TokenStorage } from './tokenStorage'
 
 // A locked keychain opens soon, but one that a backup restore broke on Android never does.
 const KEYCHAIN_TIMEOUT_MS = 60_000
@@ -17,8 +17,6 @@ export interface TokenManager {
   getAccessToken(): Promise<string>
   /** Forgets `refusedToken`, unless a refresh has already replaced it. */
   discardAccessToken(refusedToken: string): void
-  /** Asks the server to end the session. Never rejects, since sign-out works offline. */
-  revokeSession(): Promise<void>
   /** Rejects every later request. */
   close(): void
 }
@@ -31,7 +29,7 @@ export interface InitialTokens {
 
 interface Dependencies {
   publicClient: Client
-  sessionStorage: SessionStorage
+  tokenStorage: TokenStorage
   userId: string
   initialTokens: InitialTokens
   /** The user must sign in again. */
@@ -47,7 +45,7 @@ function createExpiryError(): RequestError {
 }
 
 export function createTokenManager(dependencies: Dependencies): TokenManager {
-  const { publicClient, sessionStorage, userId, onExpiry } = dependencies
+  const { publicClient, tokenStorage, userId, onExpiry } = dependencies
   let { accessToken, refreshToken } = dependencies.initialTokens
   let runningRefresh: Promise<string> | undefined
   let keychainFailedAtMs: number | undefined
@@ -64,7 +62,7 @@ export function createTokenManager(dependencies: Dependencies): TokenManager {
 
   async function readRefreshToken(): Promise<string | null> {
     try {
-      return await sessionStorage.readRefreshToken(userId)
+      return await tokenStorage.readToken(userId)
     } catch {
       keychainFailedAtMs ??= Date.now()
       if (Date.now() - keychainFailedAtMs >= KEYCHAIN_TIMEOUT_MS) return null
@@ -78,12 +76,12 @@ export function createTokenManager(dependencies: Dependencies): TokenManager {
   async function refreshTokens(): Promise<string> {
     refreshToken ??= await readRefreshToken()
     if (refreshToken === null) expireSession()
+    const body = { refreshToken }
     try {
-      const body = { refreshToken }
       const { data } = await refreshSession({ client: publicClient, body })
       assertOpen()
       // Using the new token invalidates the stored one, so it is adopted only once it is stored.
-      if (await sessionStorage.writeRefreshToken(userId, data.refreshToken)) {
+      if (await tokenStorage.writeToken(userId, data.refreshToken)) {
         refreshToken = data.refreshToken
       }
       accessToken = data.accessToken
@@ -92,7 +90,7 @@ export function createTokenManager(dependencies: Dependencies): TokenManager {
       assertOpen()
       // A 401 without the API's error body comes from a captive portal or a proxy.
       if (!isUnauthorized(error) || error.code === 'unavailable') throw error
-      await sessionStorage.removeRefreshToken()
+      await tokenStorage.removeToken(body.refreshToken)
       expireSession()
     }
   }
@@ -128,11 +126,6 @@ export function createTokenManager(dependencies: Dependencies): TokenManager {
     authorizeFinalRequest,
     getAccessToken,
     discardAccessToken,
-    async revokeSession() {
-      if (refreshToken === null) return
-      const body = { refreshToken }
-      await signOut({ client: publicClient, body }).catch(() => undefined)
-    },
     close() {
       isClosed = true
     },

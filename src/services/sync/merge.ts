@@ -5,6 +5,7 @@ import type { PushOutcome } from '@/api/generated'
 import {
   createEntry,
   createItemTombstone,
+  getRemoteKey,
   isDeleted,
   isDeletionPending,
   isItemEntry,
@@ -29,13 +30,23 @@ const UNEXPLAINED_REJECTION = {
 }
 
 /** Returns the fields of `fields` whose value differs in `reference`. */
-function findDifferences(
+export function findDifferences(
   fields: object,
   reference: object
 ): [string, unknown][] {
   const referenceValues = new Map(Object.entries(reference))
   return Object.entries(fields).filter(
     ([name, value]) => !shallow(value, referenceValues.get(name))
+  )
+}
+
+/** Another phone has uploaded the file that this one lacks. */
+function isUploadObsolete(entry: Entry, serverEntry: Entry): boolean {
+  if (!isMediaEntry(entry) || !isMediaEntry(serverEntry)) return false
+  return (
+    entry.upload?.failure?.code === 'media_missing' &&
+    getRemoteKey(entry) === null &&
+    getRemoteKey(serverEntry) !== null
   )
 }
 
@@ -51,7 +62,8 @@ export function mergeRow(entry: Entry, serverRow: Rows[Collection]): Entry {
 
   const isUnchanged = findDifferences(row, entry.row).length === 0
   if (isUnchanged && !entry.isNew) return entry
-  return { ...entry, row, isNew: undefined }
+  const upload = isUploadObsolete(entry, storedEntry) ? undefined : entry.upload
+  return { ...entry, row, upload, isNew: undefined }
 }
 
 /** Applies the server's answer to the change that `sentEntry` held when it was pushed. */
@@ -92,7 +104,9 @@ export function mergePushResult(
 export function isEditLost(entry: Entry, result: PushResult): boolean {
   if (result.outcome !== 'superseded' || !result.record) return false
   if (!entry.change || isDeletionPending(entry)) return false
-  return findDifferences(entry.change, result.record).some(
+  // A value that the row already holds is an initial one, or was applied by an earlier push.
+  const edits = Object.fromEntries(findDifferences(entry.change, entry.row))
+  return findDifferences(edits, result.record).some(
     ([name]) => !TIME_FIELDS.includes(name)
   )
 }

@@ -1,17 +1,20 @@
+import { restoreAccount } from '@test/accountHelpers'
 import { buildHighlight, buildRecap } from '@test/builders'
 import { buildFailure } from '@test/fakes'
-import { openTestAccount } from '@test/openTestAccount'
-import { advanceTime, getRecap } from '@test/recordHelpers'
-import { beforeEach, describe, expect, it, vi } from 'vitest'
+import { createTestSession, openTestAccount } from '@test/openTestAccount'
+import {
+  advanceTime,
+  enableFakeTimers,
+  getRecap,
+  recordRecap,
+} from '@test/recordHelpers'
+import { describe, expect, it } from 'vitest'
 
-import type { ChangePage } from '@/api/generated'
+import type { ChangePage, RecapStatus } from '@/api/generated'
 
 const recaps = [buildRecap({ id: 'a', status: 'transcribing' })]
 
-beforeEach(() => {
-  vi.useFakeTimers()
-  return () => vi.useRealTimers()
-})
+enableFakeTimers()
 
 function buildPageResponse(overrides: Partial<ChangePage>) {
   const body: ChangePage = {
@@ -160,48 +163,80 @@ describe('a pull', () => {
   })
 })
 
-describe('the notification socket', () => {
-  it('stays open while heartbeats arrive, and pulls for none of them', async () => {
-    const { api } = await openIdleAccount()
-    const pullCount = api.getRequests('GET /sync').length
-    const socket = api.sockets.at(-1)
-
-    for (let index = 0; index < 5; index += 1) {
-      await advanceTime(25_000)
-      api.sendToSockets('heartbeat')
-    }
-
-    expect(socket?.isClosed).toBe(false)
-    expect(api.getRequests('GET /sync')).toHaveLength(pullCount)
-  })
-
-  it('is replaced when heartbeats stop', async () => {
-    const { api } = await openIdleAccount()
-    const silentSocket = api.sockets.at(-1)
-
-    await advanceTime(61_000)
-
-    expect(silentSocket?.isClosed).toBe(true)
-    expect(api.sockets.at(-1)?.isClosed).toBe(false)
-  })
-
-  it('pulls what it missed after reconnecting', async () => {
+describe('a slow network', () => {
+  it('delivers a page that takes longer than the usual timeout', async () => {
     const phone = await openIdleAccount()
-    phone.api.sockets.at(-1)?.close(1006)
-    phone.api.publish({ recaps: [{ id: 'a', status: 'ready' }] })
+    phone.api.handle('GET /sync', (_request, runDefault) => ({
+      ...runDefault(),
+      durationMs: 35_000,
+    }))
 
-    await advanceTime(1000)
+    phone.api.publish({ recaps: [{ id: 'a', status: 'ready' }] })
+    await advanceTime(120_000)
 
     expect(getRecap(phone, 'a')?.status).toBe('ready')
   })
 
-  it('reconnects with a new token after the server refuses its token', async () => {
-    const { api } = await openIdleAccount()
-    api.expireAccessTokens()
+  it('delivers a push that takes longer than the usual timeout', async () => {
+    const { account, api } = await openIdleAccount()
+    api.handle('POST /sync', (_request, runDefault) => ({
+      ...runDefault(),
+      durationMs: 15_000,
+    }))
 
-    api.sockets.at(-1)?.close(4401)
+    await account.database.updateRecap('a', { booth: 'C3' })
+    await advanceTime(60_000)
+
+    expect(account.database.store.getState().unsentCounts.recaps).toBe(0)
+  })
+
+  it('sends a new recap between the pages of a long history', async () => {
+    const phone = await openIdleAccount()
+    const page = { ...buildPageResponse({ hasMore: true }), durationMs: 5000 }
+    phone.api.handle('GET /sync', () => page)
+    phone.api.sendToSockets('changed')
     await advanceTime(1000)
 
-    expect(api.sockets.at(-1)?.isClosed).toBe(false)
+    const { id } = await recordRecap(phone)
+    await advanceTime(10_000)
+
+    expect(getRecap(phone, id)?.status).toBe('transcribing')
+  })
+})
+
+describe('an invalid row from the server', () => {
+  const status = 'summarizing' as RecapStatus
+
+  it('does not hold back the rest of its page', async () => {
+    const phone = await openIdleAccount()
+
+    phone.api.publish({ recaps: [{ id: 'a', status }, { id: 'b' }] })
+    await advanceTime()
+
+    expect(phone.account.database.store.getState().recapIds).toEqual(['b', 'a'])
+  })
+
+  it('does not hold back a push', async () => {
+    const { account, api } = await openIdleAccount()
+    api.publish({ recaps: [{ id: 'a', status }] })
+
+    await account.database.updateRecap('a', { booth: 'C3' })
+    await advanceTime()
+
+    expect(account.database.store.getState().unsentCounts.recaps).toBe(0)
+  })
+
+  it('is pulled again by the next version of the app', async () => {
+    const { session, device, api } = await openIdleAccount()
+    api.publish({ recaps: [{ id: 'a', status }] })
+    await advanceTime()
+    session.close()
+    Object.assign(api.rows.recaps.get('a')!, { status: 'ready' })
+    device.config.appVersion = '1.1.0'
+
+    const account = await restoreAccount(createTestSession(device))
+    await advanceTime()
+
+    expect(getRecap({ account }, 'a')?.status).toBe('ready')
   })
 })

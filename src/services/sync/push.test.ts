@@ -2,8 +2,13 @@ import { buildHighlight, buildRecap } from '@test/builders'
 import { buildFailure } from '@test/fakes'
 import type { FakeApi } from '@test/fakes'
 import { openTestAccount } from '@test/openTestAccount'
-import { advanceTime, getRecap, recordRecap } from '@test/recordHelpers'
-import { beforeEach, describe, expect, it, vi } from 'vitest'
+import {
+  advanceTime,
+  enableFakeTimers,
+  getRecap,
+  recordRecap,
+} from '@test/recordHelpers'
+import { describe, expect, it, vi } from 'vitest'
 
 import type { PushRequest, RecapResult } from '@/api/generated'
 import { MAX_JSON_BODY_BYTES } from '@/api/limits'
@@ -11,10 +16,7 @@ import { MAX_JSON_BODY_BYTES } from '@/api/limits'
 const recap = buildRecap({ id: 'a' })
 const updatedAt = expect.any(String)
 
-beforeEach(() => {
-  vi.useFakeTimers()
-  return () => vi.useRealTimers()
-})
+enableFakeTimers()
 
 function getPushes(api: FakeApi): PushRequest[] {
   return api.getRequests('POST /sync').map(({ body }) => body as PushRequest)
@@ -48,6 +50,17 @@ describe('a push', () => {
     expect(getPushes(api).map(({ recaps }) => recaps)).toEqual([
       [{ id: 'a', booth: 'C3', updatedAt }],
     ])
+  })
+
+  it('names the records that the server has confirmed before', async () => {
+    const phone = await openTestAccount({ recaps: [recap] })
+    await phone.account.database.updateRecap('a', { booth: 'C3' })
+    await recordRecap(phone)
+
+    phone.device.network.setOnline(true)
+    await advanceTime()
+
+    expect(getPushes(phone.api)[0]?.confirmedIds).toEqual(['a'])
   })
 
   it('is repeated within seconds of reconnecting, however many failed offline', async () => {
@@ -143,6 +156,37 @@ describe('a push', () => {
     await advanceTime()
 
     expect(api.rows.recaps.get('a')?.updatedAt).toBe('2099-01-01T00:00:00.001Z')
+  })
+
+  it('dates an edit after a pulled one, also on top of a pending change', async () => {
+    const { account, api } = await openTestAccount({
+      recaps: [recap],
+      isOnline: true,
+    })
+    api.handle('POST /sync', () => buildFailure(500, 'internal'))
+    await account.database.updateRecap('a', { booth: 'C3' })
+    api.publish({ recaps: [{ id: 'a', updatedAt: '2099-01-01T00:00:00Z' }] })
+    await advanceTime()
+
+    await account.database.updateRecap('a', { booth: 'D4' })
+    await advanceTime()
+
+    expect(getPushes(api).at(-1)?.recaps).toMatchObject([
+      { updatedAt: '2099-01-01T00:00:00.001Z' },
+    ])
+  })
+
+  it('carries the offline edits of a new recap in its creation', async () => {
+    const phone = await openTestAccount()
+    const { id } = await recordRecap(phone)
+    await phone.account.database.updateRecap(id, { booth: 'C3' })
+
+    phone.device.network.setOnline(true)
+    await advanceTime()
+
+    expect(getPushes(phone.api)).toMatchObject([
+      { recaps: [{ id, booth: 'C3', durationSec: 64 }] },
+    ])
   })
 
   it('sends an edit of an item that re-extraction removed', async () => {
@@ -249,4 +293,20 @@ describe('a superseded change', () => {
       expect(listener).toHaveBeenCalledTimes(expectedCallCount)
     }
   )
+
+  it('gives no notice when it only repeated the creation of a recap', async () => {
+    const phone = await openTestAccount()
+    await recordRecap(phone, { id: 'a' })
+    const listener = vi.fn()
+    phone.account.sync.subscribeToSupersededEdits(listener)
+    answerPushes(phone.api, {
+      outcome: 'superseded',
+      record: { ...recap, booth: 'D4' },
+    })
+
+    phone.device.network.setOnline(true)
+    await advanceTime()
+
+    expect(listener).not.toHaveBeenCalled()
+  })
 })

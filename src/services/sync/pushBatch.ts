@@ -47,5 +47,6 @@ export function buildPushRequest(batch: readonly Entry[]): PushRequest {
     actionItems: buildChanges('actionItems'),
     cards: buildChanges('cards'),
     settings: buildChanges('settings')[0],
+    confirmedIds: batch.filter(({ isNew }) => !isNew).map(({ id }) => id),
   } as PushRequest
 }

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand'
 
-import type { ChangePage } from '@/api/generated'
 import { RequestError, toRequestError } from '@/api/requestError'
+import type { UncheckedPage } from '@/api/syncApi'
 import type { CrashReporter } from '@/device'
 
 import type { RecordTable } from '../database/recordTable'
@@ -35,7 +35,7 @@ export function createSyncLoop(dependencies: Dependencies): SyncLoop {
   let failureCount = 0
   let isStopped = false
 
-  function publishProgress(page: ChangePage): void {
+  function publishProgress(page: UncheckedPage): void {
     if (!page.hasMore) {
       return store.setState({ progress: null, lastSyncedAt: page.serverTime })
     }
@@ -48,7 +48,7 @@ export function createSyncLoop(dependencies: Dependencies): SyncLoop {
   /** Pushes before every page, so that a new recap does not wait for a long history. */
   async function exchangeChanges(): Promise<void> {
     let pushError: unknown
-    let page: ChangePage
+    let page: UncheckedPage
     do {
       pushError = await replicator.pushPendingChanges().catch((error) => {
         // A push that the server fails does not hold back the other phones' changes.

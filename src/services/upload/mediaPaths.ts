@@ -21,3 +21,8 @@ export function getMediaDirectories(userId: string): MediaDirectories {
 export function getMediaKey(recordId: string, path: string): string {
   return recordId + path.slice(path.lastIndexOf('.'))
 }
+
+/** Returns the id of the record that the file named `fileName` belongs to. */
+export function getOwnerId(fileName: string): string {
+  return fileName.slice(0, fileName.lastIndexOf('.'))
+}

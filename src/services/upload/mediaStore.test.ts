@@ -1,17 +1,14 @@
 import { buildCard, buildRecap } from '@test/builders'
 import { openTestAccount } from '@test/openTestAccount'
-import { advanceTime, recordRecap } from '@test/recordHelpers'
-import { beforeEach, describe, expect, it, vi } from 'vitest'
+import { advanceTime, enableFakeTimers, recordRecap } from '@test/recordHelpers'
+import { describe, expect, it } from 'vitest'
 
 import { MAX_CACHE_BYTES } from './mediaStore'
 
 const DOWNLOAD = 'GET /media/{key}'
 const recaps = [buildRecap({ id: 'a' })]
 
-beforeEach(() => {
-  vi.useFakeTimers()
-  return () => vi.useRealTimers()
-})
+enableFakeTimers()
 
 describe('loading media', () => {
   it('returns an unsent recording offline', async () => {

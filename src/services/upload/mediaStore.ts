@@ -2,12 +2,17 @@ import type { FileApi } from '@/api/fileApi'
 import { RequestError } from '@/api/requestError'
 import type { DeviceServices } from '@/device'
 
-import { isDeleted, isMediaEntry, MEDIA_COLLECTIONS } from '../database/entry'
+import {
+  getRemoteKey,
+  isDeleted,
+  isMediaEntry,
+  MEDIA_COLLECTIONS,
+} from '../database/entry'
 import type { MediaEntry } from '../database/entry'
 import type { RecordTable } from '../database/recordTable'
 import { createSerialQueue } from '../scheduling/serialQueue'
 import type { MediaLibrary } from '../types'
-import { getMediaKey } from './mediaPaths'
+import { getMediaKey, getOwnerId } from './mediaPaths'
 import type { MediaDirectories } from './mediaPaths'
 
 export const MAX_CACHE_BYTES = 200 * 1024 * 1024
@@ -36,10 +41,6 @@ export function createMissingMediaError(): RequestError {
   })
 }
 
-export function getRemoteKey({ row }: MediaEntry): string | null {
-  return 'audioRemoteKey' in row ? row.audioRemoteKey : row.imageRemoteKey
-}
-
 export function createMediaStore(dependencies: Dependencies): MediaStore {
   const { device, directories, table, fileApi } = dependencies
   const { files } = device
@@ -56,7 +57,7 @@ export function createMediaStore(dependencies: Dependencies): MediaStore {
   }
 
   function isOwnerDeleted(fileName: string): boolean {
-    const [id = ''] = fileName.split('.')
+    const id = getOwnerId(fileName)
     const entry = table.getEntry('recaps', id) ?? table.getEntry('cards', id)
     return entry !== undefined && isDeleted(entry)
   }

@@ -4,11 +4,12 @@ import { buildFailure } from '@test/fakes'
 import { createTestSession, openTestAccount } from '@test/openTestAccount'
 import {
   advanceTime,
+  enableFakeTimers,
   getRecap,
   recordRecap,
   scanCard,
 } from '@test/recordHelpers'
-import { beforeEach, describe, expect, it, vi } from 'vitest'
+import { describe, expect, it, vi } from 'vitest'
 
 import { MAX_MEDIA_BYTES } from '@/api/limits'
 
@@ -20,10 +21,7 @@ const SENT = {
   uploadDelayReason: null,
 }
 
-beforeEach(() => {
-  vi.useFakeTimers()
-  return () => vi.useRealTimers()
-})
+enableFakeTimers()
 
 describe('the upload queue', () => {
   it('sends an offline recap when the network returns', async () => {
@@ -125,6 +123,30 @@ describe('the upload queue', () => {
     await advanceTime(60_000)
 
     expect(getRecap(phone, id)).toMatchObject(SENT)
+  })
+
+  it('retries on time after the clock is set back', async () => {
+    const phone = await openTestAccount({ isOnline: true })
+    const failures = [buildFailure(503, 'unavailable')]
+    phone.api.handle(UPLOAD, () => failures.pop())
+    const { id } = await recordRecap(phone)
+    await advanceTime()
+
+    vi.setSystemTime(Date.now() - 86_400_000)
+    await advanceTime(1000)
+
+    expect(getRecap(phone, id)).toMatchObject(SENT)
+  })
+
+  it('keeps the audio unsent while a captive portal answers', async () => {
+    const phone = await openTestAccount({ isOnline: true })
+    phone.api.handle(UPLOAD, () => ({ status: 200, body: '<html>' }))
+
+    const { id, path } = await recordRecap(phone)
+    await advanceTime()
+
+    expect(getRecap(phone, id)?.status).toBe('queued')
+    expect(phone.device.disk.files.has(path)).toBe(true)
   })
 
   it('keeps the audio unsent until the stored size matches', async () => {

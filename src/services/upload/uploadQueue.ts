@@ -65,15 +65,18 @@ export function createUploadQueue(dependencies: Dependencies): UploadScheduler {
     const backoff = backoffs.get(id)
     if (!backoff) return 0
     const { error, failedAtMs, delayMs } = backoff
+    const nowMs = clock.getTimeMs()
+    // A clock that was set back must not lengthen the delay.
+    const delayEndMs = nowMs < failedAtMs ? 0 : failedAtMs + delayMs
     const retryAtMs = error.retryAt ? Date.parse(error.retryAt) : 0
-    return Math.max(failedAtMs + delayMs, retryAtMs) - clock.getTimeMs()
+    return Math.max(delayEndMs, retryAtMs) - nowMs
   }
 
   function clearBackoffs(isCleared: (backoff: Backoff) => boolean): void {
     backoffs.forEach((backoff) => {
       if (!isCleared(backoff)) return
       backoff.failureCount = 0
-      backoff.delayMs = -Infinity
+      backoff.delayMs = 0
     })
   }
 

@@ -4,12 +4,12 @@ import type { Client } from '@/api/generated/client'
 import { MAX_MEDIA_BYTES } from '@/api/limits'
 import { RequestError } from '@/api/requestError'
 
-import { createEntry } from '../database/entry'
+import { createEntry, getRemoteKey } from '../database/entry'
 import type { Entry, MediaEntry, PendingUpload } from '../database/entry'
 import type { RecordTable } from '../database/recordTable'
 import type { Replicator } from '../sync/replicator'
 import { getMediaKey } from './mediaPaths'
-import { createMissingMediaError, getRemoteKey } from './mediaStore'
+import { createMissingMediaError } from './mediaStore'
 import type { MediaStore } from './mediaStore'
 
 /**
