@@ -26,8 +26,8 @@ type Layout struct {
 }
 
 // MustParseLayout parses blocksSource, which defines the blocks "label", "content", "footer" and
-// optionally "narrowStyles". Line breaks and indentation in it are removed, because Gmail clips a
-// message after about 102 KB.
+// optionally "styles" and "narrowStyles". Line breaks and indentation in it are removed, because Gmail
+// clips a message after about 102 KB.
 func MustParseLayout(blocksSource string) Layout {
 	layout := template.New("layout")
 	for _, source := range []string{layoutSource, blocksSource} {

@@ -8,6 +8,7 @@
   <title>{{template "label" .}}</title>
   <style>
     td,th{font-family:Inter,-apple-system,'Segoe UI',Roboto,Arial,sans-serif}
+    {{block "styles" .}}{{end}}
     @media (max-width:600px){
       .frame{min-width:0!important}
       .gutter{padding-left:20px!important;padding-right:20px!important}

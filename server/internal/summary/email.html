@@ -1,15 +1,34 @@
 {{/*
-  Inline styles carry the wide layout, since some clients drop the style element. A recap's markup
-  is repeated for every booth, so cells inherit what they can.
+  Some clients drop the style element, so the introduction and the price table have inline styles.
+  The recaps use classes, which keeps a full day below the size at which Gmail clips a message.
 */}}
 
 {{define "label"}}Daily summary{{end}}
 
+{{define "styles"}}
+  h2{margin:0;font-size:20px;line-height:26px}
+  .title{margin:20px 0 4px;padding-top:28px;border-top:1px solid #E1E4ED;border-spacing:0}
+  .title td{vertical-align:baseline}
+  ul{margin:0;padding:0}
+  li{display:inline-block;margin:6px 6px 0 0;padding:4px 9px;border-radius:8px;background:#F1F3F8}
+  .price{background:#E2F5EB;color:#07603E}
+  .unverified{background:#FFF3DF;color:#8A4700}
+  .price b,.unverified b{font-size:16px}
+  .note{padding:3px 9px;border:1px solid #E1E4ED;background:#FFFFFF}
+  .fields{margin-top:6px;border-spacing:0 12px;font-size:15px;line-height:24px}
+  .fields th{padding:0 8px 0 0;font-size:13px;color:#565D76}
+  .fields td{padding:0}
+  .fields div{padding-left:22px;text-indent:-22px}
+  .fields i{font-style:normal;color:#565D76}
+  .context,.original{color:#565D76}
+  .original{line-height:26px}
+{{end}}
+
 {{define "narrowStyles"}}
   h1{font-size:24px!important;line-height:30px!important}
   .head{display:none!important}
-  .stack>tbody>tr>th,.stack>tbody>tr>td{display:block!important;width:auto!important;text-align:left!important}
-  .stack>tbody>tr>.rtl{text-align:right!important}
+  .title td,.fields th,.fields td,.prices>tbody>tr>th,.prices>tbody>tr>td{display:block!important;width:auto!important;text-align:left!important}
+  .fields .rtl{text-align:right!important}
   .prices>tbody>tr>th{padding:12px 14px 0!important}
   .prices>tbody>tr>td{padding:0 14px!important;border:0!important}
   .prices>tbody>tr>.moq{padding-bottom:12px!important}
@@ -40,7 +59,7 @@
 
 {{/* An MOQ belongs to the recap, not to one of its prices, so each recap is one row. */}}
 {{define "priceTable"}}
-<table class="prices stack" width="100%" cellspacing="0" style="border:1px solid #E1E4ED;border-radius:16px;border-collapse:separate">
+<table class="prices" width="100%" cellspacing="0" style="border:1px solid #E1E4ED;border-radius:16px;border-collapse:separate">
   <tr class="head" style="color:#565D76;font-size:13px">
     <th scope="col" align="left" width="23%" style="padding:10px 0 10px 20px;border-radius:15px 0 0;background:#F4F5F9">Vendor</th>
     <th scope="col" style="padding:10px 0 10px 12px;background:#F4F5F9">
@@ -100,51 +119,46 @@
   {{if .IsUnverified}} <small style="color:#8A4700">Unverified</small>{{end}}
 {{end}}
 
-{{define "chipShape"}}display:inline-block;margin:6px 6px 0 0;padding:4px 9px;border-radius:8px{{end}}
-
 {{define "recap"}}
-<table class="stack" role="presentation" width="100%" cellspacing="0" style="margin:20px 0 4px;padding-top:28px;border-top:1px solid #E1E4ED">
-  <tr valign="baseline">
-    <td><h2 style="margin:0;font-size:20px;line-height:26px">{{.Title}}</h2></td>
-    <td align="right" style="color:#565D76">{{.Context}}</td>
-  </tr>
+<table class="title" role="presentation" width="100%">
+  <tr><td><h2>{{.Title}}</h2></td><td class="context" align="right">{{.Context}}</td></tr>
 </table>
 {{$hasSeveralPrices := gt (len .Prices) 1}}
-{{range .Prices}}
-  <span style="{{template "chipShape"}};background:{{if .IsUnverified}}#FFF3DF{{else}}#E2F5EB{{end}};color:{{template "priceColor" .}}">
-    {{if or $hasSeveralPrices (not .Value)}}{{.Description}} {{end}}
-    <b style="font-size:16px">{{.Value}}</b> {{.Unit}}{{if .IsUnverified}} <small>Unverified</small>{{end}}
-  </span>
-{{end}}
-{{range .MOQs}}<span style="{{template "chipShape"}};background:#F1F3F8">MOQ {{template "moq" .}}</span>{{end}}
-{{range .Products}}<span style="{{template "chipShape"}};background:#F1F3F8">{{.}}</span>{{end}}
-{{range .Notes}}<span style="{{template "chipShape"}};padding:3px 9px;border:1px solid #E1E4ED">{{.}}</span>{{end}}
-<table class="fields stack" width="100%" cellpadding="0" style="margin-top:6px;border-spacing:0 12px;font-size:15px;line-height:24px">
+<ul>
+  {{range .Prices}}
+    <li class="{{if .IsUnverified}}unverified{{else}}price{{end}}">
+      {{if or $hasSeveralPrices (not .Value)}}{{.Description}} {{end}}
+      <b>{{.Value}}</b> {{.Unit}}{{if .IsUnverified}} <small>Unverified</small>{{end}}
+    </li>
+  {{end}}
+  {{range .MOQs}}<li>MOQ {{template "moq" .}}</li>{{end}}
+  {{range .Products}}<li>{{.}}</li>{{end}}
+  {{range .Notes}}<li class="note">{{.}}</li>{{end}}
+</ul>
+<table class="fields" width="100%">
   {{range .Contacts}}
-    {{template "fieldLabel" "Contact"}}
-    <td>
+    {{template "fieldLabel" "Contact"}}<td>
       {{with .Identity}}<b>{{.}}</b><br>{{end}}
       {{range $index, $detail := .Details}}{{if $index}} · {{end}}<span style="display:inline-block">{{.}}</span>{{end}}
     </td></tr>
   {{end}}
   {{with .ActionItems}}
-    {{template "fieldLabel" "Action items"}}
-    <td>
+    {{template "fieldLabel" "Action items"}}<td>
       {{range .}}
-        <div style="padding-left:22px;text-indent:-22px">
-          {{if .IsDone}}☑&ensp;<s>{{.Text}}</s>{{else}}<span style="color:#80879D">☐</span>&ensp;<b>{{.Text}}</b>{{end}}
-          {{with .DueHint}}&ensp;<span style="color:#565D76">{{.}}</span>{{end}}
+        <div>
+          {{if .IsDone}}☑&ensp;<s>{{.Text}}</s>{{else}}<i>☐</i>&ensp;<b>{{.Text}}</b>{{end}}
+          {{with .DueHint}}&ensp;<i>{{.}}</i>{{end}}
         </div>
       {{end}}
     </td></tr>
   {{end}}
   {{range .Transcripts}}
     {{template "fieldLabel" .Label}}
-    <td{{if .IsSecondary}} lang="{{.LanguageTag}}" style="color:#565D76;line-height:26px"{{end}}{{if .IsRightToLeft}} class="rtl" dir="rtl" align="right"{{end}}>
+    <td{{if .IsSecondary}} lang="{{.LanguageTag}}" class="original{{if .IsRightToLeft}} rtl{{end}}"{{end}}{{if .IsRightToLeft}} dir="rtl" align="right"{{end}}>
       {{range $index, $line := .Lines}}{{if $index}}<br>{{end}}{{.}}{{end}}
     </td></tr>
   {{end}}
 </table>
 {{end}}
 
-{{define "fieldLabel"}}<tr valign="baseline"><th align="left" width="104" style="padding-right:8px;font-size:13px;color:#565D76">{{.}}</th>{{end}}
+{{define "fieldLabel"}}<tr valign="baseline"><th align="left" width="104">{{.}}</th>{{end}}

@@ -149,14 +149,22 @@ func TestHTMLReferencesNothingRemote(t *testing.T) {
 	assert.NotRegexp(t, `//|url\(|@import|href=|ZgotmplZ`, html)
 }
 
-func TestPriceTableOf100RecapsEndsBeforeGmailClips(t *testing.T) {
+func renderSampleDay(t *testing.T, recapCount int) string {
+	t.Helper()
 	sampleRecaps := samples.LoadRecaps()
-	recaps := make([]report.Recap, 100)
+	recaps := make([]report.Recap, recapCount)
 	for index := range recaps {
 		recaps[index] = buildSampleRecap(sampleRecaps[index%len(sampleRecaps)])
 	}
+	return buildTestMessage(t, recaps...).HTML
+}
 
-	table, _, _ := strings.Cut(buildTestMessage(t, recaps...).HTML, "<h2")
+func TestHTMLOf35RecapsEndsBeforeGmailClips(t *testing.T) {
+	assert.Less(t, len(renderSampleDay(t, 35)), gmailClipBytes)
+}
+
+func TestPriceTableOf100RecapsEndsBeforeGmailClips(t *testing.T) {
+	table, _, _ := strings.Cut(renderSampleDay(t, 100), "<h2")
 
 	assert.Less(t, len(table), gmailClipBytes)
 }
