@@ -130,7 +130,7 @@ paths:
       - name: key
         in: path
         required: true
-        description: '`<record id>.<extension>`: aac, m4a or mp4 for a recap; jpg or png for a card.'
+        description: '`<record id>.<extension>`: aac, m4a or mp4 for a recap; jpg, jpeg or png for a card.'
         schema: { type: string }
     put:
       operationId: uploadMedia
@@ -567,7 +567,7 @@ components:
         updatedAt: { type: string, format: date-time }
         recordedAt: { type: string, format: date-time }
         dayKey: { type: string }
-        utcOffsetMinutes: { type: integer }
+        utcOffsetMinutes: { type: integer, description: Defaults to the offset in recordedAt. }
         event: { type: [string, 'null'] }
         vendorName: { type: [string, 'null'] }
         booth: { type: [string, 'null'] }
@@ -641,6 +641,12 @@ components:
         actionItems: { type: array, items: { $ref: '#/components/schemas/ActionItemChange' } }
         cards: { type: array, items: { $ref: '#/components/schemas/CardChange' } }
         settings: { $ref: '#/components/schemas/SettingsChange' }
+        confirmedIds:
+          type: array
+          description: >-
+            The records of this push that the server has returned before. If it lacks one, as after
+            a restore, an edit is rejected with not_found instead of creating a partial record.
+          items: { type: string }
     PushOutcome:
       type: string
       enum: [applied, superseded, rejected]

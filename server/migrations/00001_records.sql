@@ -1,21 +1,21 @@
 -- Columns shared by the synced tables (docs/sync.md):
---   updated_at   the user's edit time, which decides conflicts
---   changed_at   the write transaction's position in the pull order
---   change_hash  identifies the last applied change, so that its repetition has no effect
+--   updated_at     the user's edit time, which decides conflicts
+--   changed_at     the write transaction's position in the pull order
+--   change_hashes  identify the last applied changes, so that repeating one has no effect
 
 -- +goose Up
 CREATE TABLE users (
-    id                   uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-    email                text NOT NULL UNIQUE,
-    password_hash        text NOT NULL,
-    preferred_language   text NOT NULL,
-    default_recipient    text,
-    current_event        text,
-    created_at           timestamptz NOT NULL DEFAULT now(),
-    settings_updated_at  timestamptz NOT NULL DEFAULT date_trunc('milliseconds', now()),
-    settings_changed_at  timestamptz NOT NULL DEFAULT now(),
-    settings_change_hash bigint NOT NULL DEFAULT 0,
-    last_changed_at      timestamptz NOT NULL DEFAULT now()
+    id                     uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    email                  text NOT NULL UNIQUE,
+    password_hash          text NOT NULL,
+    preferred_language     text NOT NULL,
+    default_recipient      text,
+    current_event          text,
+    created_at             timestamptz NOT NULL DEFAULT now(),
+    settings_updated_at    timestamptz NOT NULL DEFAULT date_trunc('milliseconds', now()),
+    settings_changed_at    timestamptz NOT NULL DEFAULT now(),
+    settings_change_hashes bigint[] NOT NULL DEFAULT '{}',
+    last_changed_at        timestamptz NOT NULL DEFAULT now()
 );
 
 CREATE TABLE recaps (
@@ -46,7 +46,7 @@ CREATE TABLE recaps (
     deleted                    boolean NOT NULL DEFAULT false,
     updated_at                 timestamptz NOT NULL,
     changed_at                 timestamptz NOT NULL,
-    change_hash                bigint NOT NULL DEFAULT 0,
+    change_hashes              bigint[] NOT NULL DEFAULT '{}',
     PRIMARY KEY (user_id, id)
 );
 CREATE INDEX recaps_changed_at ON recaps (user_id, changed_at);
@@ -74,7 +74,7 @@ CREATE TABLE highlights (
     deleted               boolean NOT NULL DEFAULT false,
     updated_at            timestamptz NOT NULL,
     changed_at            timestamptz NOT NULL,
-    change_hash           bigint NOT NULL DEFAULT 0,
+    change_hashes         bigint[] NOT NULL DEFAULT '{}',
     PRIMARY KEY (user_id, id)
 );
 CREATE INDEX highlights_changed_at ON highlights (user_id, changed_at);
@@ -95,7 +95,7 @@ CREATE TABLE action_items (
     deleted               boolean NOT NULL DEFAULT false,
     updated_at            timestamptz NOT NULL,
     changed_at            timestamptz NOT NULL,
-    change_hash           bigint NOT NULL DEFAULT 0,
+    change_hashes         bigint[] NOT NULL DEFAULT '{}',
     PRIMARY KEY (user_id, id)
 );
 CREATE INDEX action_items_changed_at ON action_items (user_id, changed_at);
@@ -123,7 +123,7 @@ CREATE TABLE cards (
     deleted          boolean NOT NULL DEFAULT false,
     updated_at       timestamptz NOT NULL,
     changed_at       timestamptz NOT NULL,
-    change_hash      bigint NOT NULL DEFAULT 0,
+    change_hashes    bigint[] NOT NULL DEFAULT '{}',
     PRIMARY KEY (user_id, id)
 );
 CREATE INDEX cards_changed_at ON cards (user_id, changed_at);

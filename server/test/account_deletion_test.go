@@ -69,9 +69,9 @@ func TestAccountDeletionRemovesEveryRowAndFile(t *testing.T) {
 	deleteAccount(client)
 
 	waitForCompletedJobs(t, server, "purge_user_media")
-	// The one remaining row counts the reset request against the network address.
+	// The remaining rows count the sign-up and the reset request against the network address.
 	assert.Equal(t, []string{"rate_limit_events"}, listNonEmptyTables(t, server))
-	assert.Equal(t, 1, queryValue[int](t, server, "SELECT count(*) FROM rate_limit_events"))
+	assert.Equal(t, 2, queryValue[int](t, server, "SELECT count(*) FROM rate_limit_events"))
 	assert.NoDirExists(t, filepath.Join(server.MediaDirectory, client.Session.User.ID))
 }
 

@@ -185,7 +185,7 @@ func TestCleanupDeletesOnlyExpiredRows(t *testing.T) {
 
 	require.NoError(t, server.Database.DeleteExpiredAccountRows(t.Context()))
 
-	for table, expected := range map[string]int{"sessions": 1, "refresh_tokens": 1, "password_reset_codes": 0, "rate_limit_events": 0} {
+	for table, expected := range map[string]int{"sessions": 1, "refresh_tokens": 1, "password_reset_codes": 0, "rate_limit_events": 1} {
 		assert.Equal(t, expected, queryValue[int](t, server, "SELECT count(*) FROM "+table), table)
 	}
 	requireSessionOpen(server, currentSession)

@@ -5,12 +5,10 @@ import (
 	"net/http"
 	"net/netip"
 	"strings"
-	"sync"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"boothnote.app/server/internal/api"
 	"boothnote.app/server/internal/app"
@@ -32,34 +30,6 @@ func exhaustSignInLimit(server *apitest.Server, email string) {
 	for range 10 {
 		postSignIn(server.NewClient(), email, wrongPassword).RequireError(http.StatusUnauthorized, apperror.InvalidCredentials)
 	}
-}
-
-// countConcurrentStatuses sends requestCount requests at once and counts each response status.
-func countConcurrentStatuses(requestCount int, sendRequest func(index int) apitest.Response) map[int]int {
-	statuses := make([]int, requestCount)
-	var group sync.WaitGroup
-	for index := range requestCount {
-		group.Go(func() { statuses[index] = sendRequest(index).Status })
-	}
-	group.Wait()
-	countByStatus := map[int]int{}
-	for _, status := range statuses {
-		countByStatus[status]++
-	}
-	return countByStatus
-}
-
-func executeStatement(t *testing.T, server *apitest.Server, statement string, arguments ...any) {
-	t.Helper()
-	_, err := server.Database.Pool.Exec(t.Context(), statement, arguments...)
-	require.NoError(t, err)
-}
-
-func queryValue[T any](t *testing.T, server *apitest.Server, query string, arguments ...any) T {
-	t.Helper()
-	var value T
-	require.NoError(t, server.Database.Pool.QueryRow(t.Context(), query, arguments...).Scan(&value))
-	return value
 }
 
 func TestSignInIgnoresEmailCaseAndSurroundingSpaces(t *testing.T) {
@@ -198,4 +168,12 @@ func TestAddressLimitBlocksOnlyTheForwardedAddress(t *testing.T) {
 
 	postSignIn(limitedClient, email, apitest.Password).RequireError(http.StatusTooManyRequests, apperror.TooManyAttempts)
 	postSignIn(otherClient, email, apitest.Password).RequireStatus(http.StatusOK)
+}
+
+func TestSignUpsFromOneAddressAreLimited(t *testing.T) {
+	server, _ := startParallelTest(t)
+	executeStatement(t, server, "INSERT INTO rate_limit_events SELECT event.* FROM rate_limit_events AS event, generate_series(1, 1998)")
+	postSignUp(server, "2000th@example.com", apitest.Password).RequireStatus(http.StatusOK)
+
+	postSignUp(server, "2001st@example.com", apitest.Password).RequireError(http.StatusTooManyRequests, apperror.TooManyAttempts)
 }

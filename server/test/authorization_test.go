@@ -43,7 +43,7 @@ func listAuthenticatedOperations(t *testing.T) (operations []specOperation) {
 }
 
 func TestEveryAuthenticatedOperationRefusesMissingOrInvalidToken(t *testing.T) {
-	server, _ := startSyncClient(t)
+	server, _ := startParallelTest(t)
 	for _, operation := range listAuthenticatedOperations(t) {
 		t.Run(operation.id, func(t *testing.T) {
 			for _, accessToken := range []string{"", "invalid"} {
@@ -59,7 +59,7 @@ func TestEveryAuthenticatedOperationRefusesMissingOrInvalidToken(t *testing.T) {
 }
 
 func TestEveryOperationRefusesMalformedPathID(t *testing.T) {
-	server, _ := startSyncClient(t)
+	server, _ := startParallelTest(t)
 	for _, operation := range listAuthenticatedOperations(t) {
 		if !strings.Contains(operation.pathTemplate, "{") {
 			continue
@@ -87,7 +87,7 @@ func createOwnedRecords(t *testing.T, owner *apitest.Client, text string) {
 }
 
 func TestNoOperationReadsOrChangesAnotherAccount(t *testing.T) {
-	server, owner := startSyncClient(t)
+	server, owner := startParallelTest(t)
 	const ownerText = "confidential"
 	createOwnedRecords(t, owner, ownerText)
 	expectedRecords := owner.PullAll()
@@ -140,7 +140,7 @@ func readResponseText(t *testing.T, response apitest.Response) string {
 }
 
 func TestItemCannotJoinAnotherAccountsRecap(t *testing.T) {
-	server, owner := startSyncClient(t)
+	server, owner := startParallelTest(t)
 
 	actual := pushHighlightChange(server.SignUp(), buildHighlightChange(owner.CreateRecap(nil), nil))
 

@@ -10,6 +10,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"boothnote.app/server/internal/api"
+	"boothnote.app/server/internal/apperror"
 	"boothnote.app/server/internal/samples"
 	"boothnote.app/server/test/apitest"
 	"boothnote.app/server/test/testdb"
@@ -23,7 +25,7 @@ func runPostgreSQLTool(t *testing.T, name string, arguments ...string) {
 
 // The steps are those of docs/operations.md.
 func TestRestoredBackupHoldsEveryRecordAndFile(t *testing.T) {
-	server, client := startSyncClient(t)
+	server, client := startParallelTest(t)
 	createOwnedRecords(t, client, "vendor")
 	contentByKey := map[string][]byte{ownedID + ".aac": samples.SpeechAudio, ownedID + ".jpg": samples.CardImage}
 	for index := range 10 {
@@ -49,4 +51,30 @@ func TestRestoredBackupHoldsEveryRecordAndFile(t *testing.T) {
 	for key, content := range contentByKey {
 		assert.Equal(t, content, restoredClient.Get("/media/"+key).Body, key)
 	}
+}
+
+func TestCursorFromAfterTheBackupKeepsReceivingChanges(t *testing.T) {
+	server, client := startParallelTest(t)
+	backupCursor := client.PullAll().Cursor
+	client.CreateRecap(nil)
+	phoneCursor := client.PullAll().Cursor
+	executeStatement(t, server, "WITH lost AS (DELETE FROM recaps) UPDATE users SET last_changed_at = $1::text::timestamptz", backupCursor)
+	firstPage := client.Pull(phoneCursor)
+
+	expected := []api.Recap{fetchStoredRecap(client, client.CreateRecap(nil))}
+
+	assert.Empty(t, firstPage.Recaps)
+	assert.Equal(t, expected, client.Pull(firstPage.Cursor).Recaps)
+	assert.Equal(t, expected, client.Pull(phoneCursor).Recaps)
+}
+
+func TestEditOfRecordThatTheBackupLacksCreatesNoPartialRow(t *testing.T) {
+	_, client := startParallelTest(t)
+	edit := apitest.BuildChange("lost", apitest.Object{"name": "Mei Lin"})
+
+	actual := client.Push(apitest.Object{apitest.Cards: []any{edit}, "confirmedIds": []string{"lost"}}).Cards[0]
+
+	assert.Equal(t, api.PushOutcomeRejected, actual.Outcome)
+	assert.Equal(t, string(apperror.NotFound), actual.Error.Code)
+	assert.Nil(t, actual.Record)
 }

@@ -10,15 +10,15 @@ import (
 )
 
 func TestUnknownRouteAnswersWithJSONError(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 
 	client.Get("/unknown").RequireError(http.StatusNotFound, apperror.NotFound)
 	client.Send(http.MethodPatch, "/sync", nil).RequireError(http.StatusNotFound, apperror.NotFound)
 }
 
 func TestDatabaseErrorTextIsNotReturned(t *testing.T) {
-	server, client := startSyncClient(t)
-	executeSQL(t, server, "ALTER TABLE highlights RENAME TO renamed_highlights")
+	server, client := startParallelTest(t)
+	makeCardsUnreadable(t, server)
 
 	actual := client.Get("/sync").RequireError(http.StatusInternalServerError, apperror.Internal)
 

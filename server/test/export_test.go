@@ -156,7 +156,7 @@ func TestFailedExportBreaksTheDownload(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	client := server.SignUp()
-	executeStatement(t, server, "ALTER TABLE cards RENAME COLUMN website TO unreadable")
+	makeCardsUnreadable(t, server)
 	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, server.URL+"/export", nil)
 	require.NoError(t, err)
 	request.Header.Set("Authorization", "Bearer "+client.Session.AccessToken)

@@ -19,7 +19,7 @@ const listenerBackends = `pg_stat_activity WHERE datname = current_database() AN
 // startListeningServer waits for the listener, whose first connect signals every open socket.
 func startListeningServer(t *testing.T) (*apitest.Server, *apitest.Client) {
 	t.Helper()
-	server, client := startSyncClient(t)
+	server, client := startParallelTest(t)
 	apitest.WaitUntil(t, "the listener is connected", func() (isConnected bool) {
 		require.NoError(t, server.Database.Pool.QueryRow(t.Context(), "SELECT count(*) > 0 FROM "+listenerBackends).Scan(&isConnected))
 		return isConnected
@@ -37,7 +37,7 @@ func TestChangeReachesEverySocketOfAccount(t *testing.T) {
 }
 
 func TestSocketWithoutValidTokenIsClosed(t *testing.T) {
-	server, _ := startSyncClient(t)
+	server, _ := startParallelTest(t)
 
 	for _, firstMessage := range []string{`{"token": "invalid"}`, `{}`, `not JSON`} {
 		socket := server.DialSocket()
@@ -50,7 +50,7 @@ func TestSocketWithoutValidTokenIsClosed(t *testing.T) {
 }
 
 func TestOversizedSocketMessageClosesSocket(t *testing.T) {
-	server, _ := startSyncClient(t)
+	server, _ := startParallelTest(t)
 	socket := server.DialSocket()
 
 	require.NoError(t, socket.WriteMessage(websocket.TextMessage, make([]byte, 5000)))
@@ -75,7 +75,7 @@ func TestSocketsAreToldToPullAfterListenerReconnects(t *testing.T) {
 	server, client := startListeningServer(t)
 	socket := client.OpenSocket()
 
-	executeSQL(t, server, "SELECT pg_terminate_backend(pid) FROM "+listenerBackends)
+	executeStatement(t, server, "SELECT pg_terminate_backend(pid) FROM "+listenerBackends)
 
 	assert.Equal(t, "changed", socket.ReadType())
 }
@@ -84,14 +84,14 @@ func TestSessionEndedWhileListenerWasDisconnectedClosesSocket(t *testing.T) {
 	server, client := startListeningServer(t)
 	socket := client.OpenSocket()
 
-	executeSQL(t, server, "DELETE FROM sessions")
-	executeSQL(t, server, "SELECT pg_terminate_backend(pid) FROM "+listenerBackends)
+	executeStatement(t, server, "DELETE FROM sessions")
+	executeStatement(t, server, "SELECT pg_terminate_backend(pid) FROM "+listenerBackends)
 
 	assert.Equal(t, notification.CloseUnauthorized, socket.ReadCloseCode())
 }
 
 func TestNotificationRouteRefusesPlainHTTP(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 
 	client.Get("/notifications").RequireError(http.StatusBadRequest, apperror.InvalidRequest)
 }

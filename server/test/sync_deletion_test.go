@@ -13,7 +13,7 @@ import (
 )
 
 func TestDeletionWinsOverNewerEdit(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	id := client.CreateRecap(nil)
 
 	client.Edit(apitest.Recaps, id, apitest.Object{"deleted": true, "updatedAt": time.Now().Add(-time.Hour)})
@@ -22,7 +22,7 @@ func TestDeletionWinsOverNewerEdit(t *testing.T) {
 }
 
 func TestEditDoesNotRestoreDeletedRecap(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	id := client.CreateRecap(nil)
 	client.Edit(apitest.Recaps, id, apitest.Object{"deleted": true})
 	expected := pullRecap(t, client, id)
@@ -33,7 +33,7 @@ func TestEditDoesNotRestoreDeletedRecap(t *testing.T) {
 }
 
 func TestSecondDeletionIsApplied(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	id := client.CreateRecap(nil)
 	client.Edit(apitest.Recaps, id, apitest.Object{"deleted": true})
 
@@ -41,7 +41,7 @@ func TestSecondDeletionIsApplied(t *testing.T) {
 }
 
 func TestDeletionSucceedsDespiteInvalidField(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 
 	actual := pushRecapChange(client, apitest.BuildRecap(apitest.Object{"deleted": true, "durationSec": "long", "booth": "\x00"}))
 
@@ -49,7 +49,7 @@ func TestDeletionSucceedsDespiteInvalidField(t *testing.T) {
 }
 
 func TestDeletingUnknownIDBlocksItsLaterCreation(t *testing.T) {
-	server, _ := startSyncClient(t)
+	server, _ := startParallelTest(t)
 	creationByCollection := map[string]apitest.Object{
 		apitest.Recaps:      apitest.BuildRecap(apitest.Object{"id": "x"}),
 		apitest.Highlights:  buildHighlightChange("parent", apitest.Object{"id": "x"}),
@@ -71,13 +71,13 @@ func TestDeletingUnknownIDBlocksItsLaterCreation(t *testing.T) {
 }
 
 func TestDeletionErasesAllText(t *testing.T) {
-	server, client := startSyncClient(t)
+	server, client := startParallelTest(t)
 	const text = "secret"
 	recapID := client.CreateRecap(apitest.Object{"event": text, "vendorName": text, "booth": text, "transcriptOriginal": text, "transcriptEnglish": text})
 	client.Save(apitest.Highlights, buildHighlightChange(recapID, apitest.Object{"text": text, "unit": text}))
 	client.Save(apitest.ActionItems, buildActionItemChange(recapID, apitest.Object{"text": text, "dueHint": text}))
 	cardID := client.CreateCard(apitest.Object{"name": text, "company": text, "title": text, "phone": text, "email": text + "@example.com", "website": text})
-	executeSQL(t, server, "UPDATE highlights SET source_quote = $1", text)
+	executeStatement(t, server, "UPDATE highlights SET source_quote = $1", text)
 
 	client.Edit(apitest.Recaps, recapID, apitest.Object{"deleted": true})
 	client.Edit(apitest.Cards, cardID, apitest.Object{"deleted": true})
@@ -88,7 +88,7 @@ func TestDeletionErasesAllText(t *testing.T) {
 }
 
 func TestRecapDeletionDeletesItsItems(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	recapID := client.CreateRecap(nil)
 	client.Save(apitest.Highlights, buildHighlightChange(recapID, nil))
 	client.Save(apitest.ActionItems, buildActionItemChange(recapID, nil))
@@ -102,7 +102,7 @@ func TestRecapDeletionDeletesItsItems(t *testing.T) {
 }
 
 func TestItemPushedAfterRecapDeletionBecomesTombstone(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	recapID := client.CreateRecap(nil)
 	client.Edit(apitest.Recaps, recapID, apitest.Object{"deleted": true})
 
@@ -113,17 +113,17 @@ func TestItemPushedAfterRecapDeletionBecomesTombstone(t *testing.T) {
 }
 
 func TestItemRemovedByExtractionStaysDeletedWithItsRecap(t *testing.T) {
-	server, client := startSyncClient(t)
+	server, client := startParallelTest(t)
 	recapID := client.CreateRecap(nil)
 	id := client.Save(apitest.Highlights, buildHighlightChange(recapID, nil))
-	executeSQL(t, server, "UPDATE highlights SET deleted = true, removed_by_extraction = true")
+	executeStatement(t, server, "UPDATE highlights SET deleted = true, removed_by_extraction = true")
 	client.Edit(apitest.Recaps, recapID, apitest.Object{"deleted": true})
 
 	assert.True(t, pushHighlightChange(client, apitest.BuildChange(id, apitest.Object{"text": "Ruby"})).Record.Deleted)
 }
 
 func TestCardDeletionUnlinksItWithoutChangingRecapEditTime(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	deletedID, keptID := client.CreateCard(nil), client.CreateCard(nil)
 	expected := fetchStoredRecap(client, client.CreateRecap(apitest.Object{"cardIds": []string{deletedID, keptID}}))
 	cursor := client.PullAll().Cursor
@@ -135,7 +135,7 @@ func TestCardDeletionUnlinksItWithoutChangingRecapEditTime(t *testing.T) {
 }
 
 func TestPushedLinksOmitDeletedAndDuplicateCards(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	client.Edit(apitest.Cards, "deleted", apitest.Object{"deleted": true})
 
 	actual := pushRecapChange(client, apitest.BuildRecap(apitest.Object{"cardIds": []string{"unsent", "deleted", "unsent"}}))

@@ -10,7 +10,7 @@ import (
 )
 
 func TestRecapAndItsItemsApplyInOnePush(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 
 	actual := client.Push(apitest.Object{
 		apitest.ActionItems: []any{buildActionItemChange("r1", nil)},
@@ -23,7 +23,7 @@ func TestRecapAndItsItemsApplyInOnePush(t *testing.T) {
 }
 
 func TestNewItemWithoutPositionGoesLast(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	recapID := client.CreateRecap(nil)
 	client.Save(apitest.Highlights, buildHighlightChange(recapID, apitest.Object{"position": 4}))
 
@@ -31,7 +31,7 @@ func TestNewItemWithoutPositionGoesLast(t *testing.T) {
 }
 
 func TestItemNeverMovesToAnotherRecap(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	recapID := client.CreateRecap(nil)
 	id := client.Save(apitest.Highlights, buildHighlightChange(recapID, nil))
 
@@ -41,7 +41,7 @@ func TestItemNeverMovesToAnotherRecap(t *testing.T) {
 }
 
 func TestAmountKeepsItsPrecision(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 
 	actual := pushHighlightChange(client, buildHighlightChange(client.CreateRecap(nil), apitest.Object{"amount": 1234567.89}))
 
@@ -49,7 +49,7 @@ func TestAmountKeepsItsPrecision(t *testing.T) {
 }
 
 func TestCurrencyIsStoredInUpperCase(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 
 	actual := pushHighlightChange(client, buildHighlightChange(client.CreateRecap(nil), apitest.Object{"currency": " usd"}))
 
@@ -57,17 +57,17 @@ func TestCurrencyIsStoredInUpperCase(t *testing.T) {
 }
 
 func TestSavingHighlightClearsItsWarning(t *testing.T) {
-	server, client := startSyncClient(t)
+	server, client := startParallelTest(t)
 	id := client.Save(apitest.Highlights, buildHighlightChange(client.CreateRecap(nil), nil))
-	executeSQL(t, server, "UPDATE highlights SET amount_verified = false")
+	executeStatement(t, server, "UPDATE highlights SET amount_verified = false")
 
 	assert.True(t, pushHighlightChange(client, apitest.BuildChange(id, nil)).Record.AmountVerified)
 }
 
 func TestOnlyAmountChangeClearsQuote(t *testing.T) {
-	server, client := startSyncClient(t)
+	server, client := startParallelTest(t)
 	id := client.Save(apitest.Highlights, buildHighlightChange(client.CreateRecap(nil), nil))
-	executeSQL(t, server, "UPDATE highlights SET source_quote = '28 dollars'")
+	executeStatement(t, server, "UPDATE highlights SET source_quote = '28 dollars'")
 
 	afterTextChange := pushHighlightChange(client, apitest.BuildChange(id, apitest.Object{"text": "Ruby", "amount": 28}))
 	afterAmountChange := pushHighlightChange(client, apitest.BuildChange(id, apitest.Object{"amount": 29}))
@@ -77,9 +77,9 @@ func TestOnlyAmountChangeClearsQuote(t *testing.T) {
 }
 
 func TestEditRestoresHighlightRemovedByExtraction(t *testing.T) {
-	server, client := startSyncClient(t)
+	server, client := startParallelTest(t)
 	id := client.Save(apitest.Highlights, buildHighlightChange(client.CreateRecap(nil), nil))
-	executeSQL(t, server, "UPDATE highlights SET deleted = true, removed_by_extraction = true, user_touched = false")
+	executeStatement(t, server, "UPDATE highlights SET deleted = true, removed_by_extraction = true, user_touched = false")
 
 	actual := pushHighlightChange(client, apitest.BuildChange(id, apitest.Object{"amount": 30})).Record
 
@@ -88,9 +88,9 @@ func TestEditRestoresHighlightRemovedByExtraction(t *testing.T) {
 }
 
 func TestTickRestoresActionItemRemovedByExtraction(t *testing.T) {
-	server, client := startSyncClient(t)
+	server, client := startParallelTest(t)
 	id := client.Save(apitest.ActionItems, buildActionItemChange(client.CreateRecap(nil), nil))
-	executeSQL(t, server, "UPDATE action_items SET deleted = true, removed_by_extraction = true, user_touched = false")
+	executeStatement(t, server, "UPDATE action_items SET deleted = true, removed_by_extraction = true, user_touched = false")
 
 	client.Edit(apitest.ActionItems, id, apitest.Object{"done": true})
 
@@ -99,9 +99,9 @@ func TestTickRestoresActionItemRemovedByExtraction(t *testing.T) {
 }
 
 func TestUserDeletionOfItemRemovedByExtractionIsFinal(t *testing.T) {
-	server, client := startSyncClient(t)
+	server, client := startParallelTest(t)
 	id := client.Save(apitest.Highlights, buildHighlightChange(client.CreateRecap(nil), nil))
-	executeSQL(t, server, "UPDATE highlights SET deleted = true, removed_by_extraction = true, user_touched = false")
+	executeStatement(t, server, "UPDATE highlights SET deleted = true, removed_by_extraction = true, user_touched = false")
 	client.Edit(apitest.Highlights, id, apitest.Object{"deleted": true})
 
 	actual := pushHighlightChange(client, apitest.BuildChange(id, apitest.Object{"amount": 30}))

@@ -29,7 +29,7 @@ func insertCards(t *testing.T, server *apitest.Server, client *apitest.Client, i
 }
 
 func TestFirstPullOfNewAccountHoldsOnlySettings(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 
 	actual := apitest.Decode[api.ChangePage](client.Get("/sync"), http.StatusOK)
 
@@ -42,7 +42,7 @@ func TestFirstPullOfNewAccountHoldsOnlySettings(t *testing.T) {
 }
 
 func TestPullReturnsOnlyLaterChanges(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	client.CreateRecap(nil)
 	cursor := client.PullAll().Cursor
 	expected := fetchStoredRecap(client, client.CreateRecap(nil))
@@ -54,7 +54,7 @@ func TestPullReturnsOnlyLaterChanges(t *testing.T) {
 }
 
 func TestPageNeverSplitsTransaction(t *testing.T) {
-	server, client := startSyncClient(t)
+	server, client := startParallelTest(t)
 	require.NoError(t, insertCards(t, server, client, "a", changeset.PageSize-1))
 	require.NoError(t, insertCards(t, server, client, "b", 3))
 	require.NoError(t, insertCards(t, server, client, "c", 1))
@@ -67,7 +67,7 @@ func TestPageNeverSplitsTransaction(t *testing.T) {
 }
 
 func TestPageCountsRecapsOnLaterPages(t *testing.T) {
-	server, client := startSyncClient(t)
+	server, client := startParallelTest(t)
 	client.CreateRecap(nil)
 	require.NoError(t, insertCards(t, server, client, "a", changeset.PageSize))
 	client.CreateRecap(nil)
@@ -77,7 +77,7 @@ func TestPageCountsRecapsOnLaterPages(t *testing.T) {
 }
 
 func TestPagingReaderMissesNoRowOfConcurrentWriters(t *testing.T) {
-	server, client := startSyncClient(t)
+	server, client := startParallelTest(t)
 	// The writers use a second server's pool, so they leave the reader a connection.
 	writerServer := apitest.StartServerOn(t, server.DatabaseURL, server.MediaDirectory)
 	const writerCount, transactionCount, rowsPerTransaction = 8, 50, 5
@@ -112,8 +112,8 @@ func TestPagingReaderMissesNoRowOfConcurrentWriters(t *testing.T) {
 }
 
 func TestCursorAdvancesWhenDatabaseClockIsBehindIt(t *testing.T) {
-	server, client := startSyncClient(t)
-	executeSQL(t, server, "UPDATE users SET last_changed_at = now() + interval '1 hour'")
+	server, client := startParallelTest(t)
+	executeStatement(t, server, "UPDATE users SET last_changed_at = now() + interval '1 hour'")
 	cursor := client.PullAll().Cursor
 
 	client.CreateRecap(nil)
@@ -122,7 +122,7 @@ func TestCursorAdvancesWhenDatabaseClockIsBehindIt(t *testing.T) {
 }
 
 func TestPageIsCompressed(t *testing.T) {
-	server, client := startSyncClient(t)
+	server, client := startParallelTest(t)
 	client.CreateRecap(apitest.Object{"transcriptEnglish": strings.Repeat("sapphire ", 1000)})
 	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, server.URL+"/sync", nil)
 	require.NoError(t, err)
@@ -134,4 +134,13 @@ func TestPageIsCompressed(t *testing.T) {
 	defer response.Body.Close()
 
 	assert.Equal(t, "gzip", response.Header.Get("Content-Encoding"))
+}
+
+func TestSinceAcceptsAnOffsetWhosePlusSignIsNotEscaped(t *testing.T) {
+	_, client := startParallelTest(t)
+	client.CreateRecap(nil)
+
+	actual := apitest.Decode[api.ChangePage](client.Get("/sync?since=2020-01-01T00:00:00+08:00"), http.StatusOK)
+
+	assert.Len(t, actual.Recaps, 1)
 }

@@ -12,10 +12,10 @@ import (
 )
 
 func TestPushCreatesRecapWithDefaults(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 
 	actual := pushRecapChange(client, apitest.Object{
-		"id": "r1", "updatedAt": "2025-04-16T07:31:00.123+08:00", "recordedAt": "2025-04-16T07:30:00+08:00",
+		"id": "r1", "updatedAt": "2025-04-16T07:31:00.123+08:00", "recordedAt": "2025-04-15T23:30:00Z",
 		"dayKey": "2025-04-16", "durationSec": 60, "language": "hi",
 	})
 
@@ -29,7 +29,7 @@ func TestPushCreatesRecapWithDefaults(t *testing.T) {
 }
 
 func TestPushKeepsFieldsThatChangeOmits(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	id := client.CreateRecap(apitest.Object{"vendorName": "Gem Palace", "transcriptOriginal": "नीलम"})
 
 	client.Edit(apitest.Recaps, id, apitest.Object{"booth": "3B"})
@@ -39,7 +39,7 @@ func TestPushKeepsFieldsThatChangeOmits(t *testing.T) {
 }
 
 func TestPushTrimsTextAndStoresBlankAsNull(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	id := client.CreateRecap(apitest.Object{"vendorName": "A", "booth": "B", "event": "C"})
 
 	client.Edit(apitest.Recaps, id, apitest.Object{"vendorName": "\u3000Gem Palace \n", "booth": "  ", "event": nil})
@@ -49,7 +49,7 @@ func TestPushTrimsTextAndStoresBlankAsNull(t *testing.T) {
 }
 
 func TestPushIgnoresServerOwnedAndUnknownFields(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	expected := fetchStoredRecap(client, client.CreateRecap(nil))
 
 	client.Edit(apitest.Recaps, expected.ID, apitest.Object{
@@ -62,7 +62,7 @@ func TestPushIgnoresServerOwnedAndUnknownFields(t *testing.T) {
 }
 
 func TestPushResolvesLanguageAlias(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 
 	actual := pushRecapChange(client, apitest.BuildRecap(apitest.Object{"language": "zh-tw"}))
 
@@ -70,9 +70,9 @@ func TestPushResolvesLanguageAlias(t *testing.T) {
 }
 
 func TestPushMarksOnlyChangedTranscriptAsEdited(t *testing.T) {
-	server, client := startSyncClient(t)
+	server, client := startParallelTest(t)
 	id := client.CreateRecap(nil)
-	executeSQL(t, server, "UPDATE recaps SET transcript_original = 'नीलम', transcript_english = 'Sapphire'")
+	executeStatement(t, server, "UPDATE recaps SET transcript_original = 'नीलम', transcript_english = 'Sapphire'")
 
 	client.Edit(apitest.Recaps, id, apitest.Object{"transcriptOriginal": "नीलम ", "transcriptEnglish": "Blue sapphire"})
 
@@ -81,7 +81,7 @@ func TestPushMarksOnlyChangedTranscriptAsEdited(t *testing.T) {
 }
 
 func TestOlderOrSimultaneousEditIsSuperseded(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	editedAt := time.Now().Add(-time.Minute).Truncate(time.Millisecond)
 	id := client.CreateRecap(apitest.Object{"booth": "newer", "updatedAt": editedAt})
 
@@ -94,7 +94,7 @@ func TestOlderOrSimultaneousEditIsSuperseded(t *testing.T) {
 }
 
 func TestOlderEditWithStoredValuesIsNotReportedAsSuperseded(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	olderChange := apitest.BuildRecap(apitest.Object{"booth": "3B", "updatedAt": time.Now().Add(-time.Minute)})
 	client.Edit(apitest.Recaps, client.Save(apitest.Recaps, olderChange), apitest.Object{"event": "Canton Fair"})
 
@@ -102,11 +102,11 @@ func TestOlderEditWithStoredValuesIsNotReportedAsSuperseded(t *testing.T) {
 }
 
 func TestRepeatedPushDoesNotUndoWorkerWrite(t *testing.T) {
-	server, client := startSyncClient(t)
+	server, client := startParallelTest(t)
 	// The time is in the future, so only the change's hash identifies the repetition.
 	change := apitest.BuildRecap(apitest.Object{"vendorName": nil, "updatedAt": time.Now().Add(time.Hour)})
 	client.Save(apitest.Recaps, change)
-	executeSQL(t, server, "UPDATE recaps SET vendor_name = 'Gem Palace'")
+	executeStatement(t, server, "UPDATE recaps SET vendor_name = 'Gem Palace'")
 
 	actual := pushRecapChange(client, change)
 
@@ -115,7 +115,7 @@ func TestRepeatedPushDoesNotUndoWorkerWrite(t *testing.T) {
 }
 
 func TestPushThatWritesNothingLeavesCursorUnchanged(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	change := apitest.BuildRecap(nil)
 	client.Save(apitest.Recaps, change)
 	expected := client.PullAll().Cursor
@@ -126,7 +126,7 @@ func TestPushThatWritesNothingLeavesCursorUnchanged(t *testing.T) {
 }
 
 func TestFutureEditTimeIsClamped(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 
 	actual := pushRecapChange(client, apitest.BuildRecap(apitest.Object{"updatedAt": time.Now().Add(time.Hour)}))
 
@@ -134,7 +134,7 @@ func TestFutureEditTimeIsClamped(t *testing.T) {
 }
 
 func TestClampedEditsInOnePushApplyInOrder(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	editedAt := time.Now().Add(time.Hour)
 	first := apitest.BuildRecap(apitest.Object{"booth": "first", "updatedAt": editedAt})
 	second := apitest.Object{"id": first["id"], "booth": "second", "updatedAt": editedAt.Add(time.Millisecond)}
@@ -145,7 +145,7 @@ func TestClampedEditsInOnePushApplyInOrder(t *testing.T) {
 }
 
 func TestEditAfterClampedEditWinsWithCorrectedClock(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	stored := pushRecapChange(client, apitest.BuildRecap(apitest.Object{"updatedAt": time.Now().Add(time.Hour)})).Record
 
 	actual := pushRecapChange(client, apitest.Object{"id": stored.ID, "booth": "3B", "updatedAt": stored.UpdatedAt.Add(time.Millisecond)})
@@ -154,7 +154,7 @@ func TestEditAfterClampedEditWinsWithCorrectedClock(t *testing.T) {
 }
 
 func TestSettingsChangeReachesAnotherDevice(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	cursor := client.PullAll().Cursor
 
 	client.Push(apitest.Object{"settings": apitest.Object{
@@ -168,7 +168,7 @@ func TestSettingsChangeReachesAnotherDevice(t *testing.T) {
 }
 
 func TestOlderSettingsChangeIsSuperseded(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 
 	actual := client.Push(apitest.Object{"settings": apitest.Object{"updatedAt": time.Now().Add(-time.Hour), "currentEvent": "Old"}}).Settings
 
@@ -177,11 +177,29 @@ func TestOlderSettingsChangeIsSuperseded(t *testing.T) {
 }
 
 func TestCardRemembersOnlyFieldsThatUserChanged(t *testing.T) {
-	server, client := startSyncClient(t)
+	server, client := startParallelTest(t)
 
 	id := client.CreateCard(apitest.Object{"name": "Mei Lin", "company": nil, "title": " "})
 
 	actual, err := server.Database.GetCard(t.Context(), client.Session.User.ID, id)
 	require.NoError(t, err)
 	assert.Equal(t, []string{"name"}, actual.TypedFields)
+}
+
+func TestOmittedUTCOffsetIsThatOfRecordedAt(t *testing.T) {
+	_, client := startParallelTest(t)
+	change := apitest.BuildRecap(apitest.Object{"recordedAt": "2026-04-16T07:30:00+05:30"})
+	delete(change, "utcOffsetMinutes")
+
+	assert.Equal(t, 330, pushRecapChange(client, change).Record.UtcOffsetMinutes)
+}
+
+func TestRepeatedFutureChangeDoesNotUndoLaterEdit(t *testing.T) {
+	_, client := startParallelTest(t)
+	futureChange := apitest.BuildRecap(apitest.Object{"booth": "earlier", "updatedAt": time.Now().Add(time.Hour)})
+	client.Edit(apitest.Recaps, client.Save(apitest.Recaps, futureChange), apitest.Object{"booth": "later"})
+
+	actual := pushRecapChange(client, futureChange)
+
+	assert.Equal(t, new("later"), actual.Record.Booth)
 }

@@ -16,7 +16,7 @@ import (
 )
 
 func TestInvalidChangeIsRejectedAndBlocksNothing(t *testing.T) {
-	server, _ := startSyncClient(t)
+	server, _ := startParallelTest(t)
 	const recaps, highlights, actionItems, cards = apitest.Recaps, apitest.Highlights, apitest.ActionItems, apitest.Cards
 	const invalid, tooLong = apperror.InvalidRequest, apperror.TextTooLong
 	validChangeBuilders := map[string]func() apitest.Object{
@@ -88,7 +88,7 @@ func TestInvalidChangeIsRejectedAndBlocksNothing(t *testing.T) {
 }
 
 func TestChangeThatIsNotAnObjectIsRejected(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 
 	for _, change := range []any{nil, 7, "text", []int{}} {
 		assert.Equal(t, api.PushOutcomeRejected, pushRecapChange(client, change).Outcome, "change %v", change)
@@ -96,7 +96,7 @@ func TestChangeThatIsNotAnObjectIsRejected(t *testing.T) {
 }
 
 func TestRejectedEditReturnsUnchangedRecord(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	expected := fetchStoredRecap(client, client.CreateRecap(nil))
 
 	actual := pushRecapChange(client, apitest.BuildChange(expected.ID, apitest.Object{"booth": "3B", "durationSec": 0}))
@@ -105,7 +105,7 @@ func TestRejectedEditReturnsUnchangedRecord(t *testing.T) {
 }
 
 func TestInvalidRecipientRejectsSettingsChange(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 
 	actual := client.Push(apitest.Object{"settings": apitest.Object{"updatedAt": apitest.NextEditTime(), "defaultRecipient": "a@b.com, c@d.com"}})
 
@@ -114,7 +114,7 @@ func TestInvalidRecipientRejectsSettingsChange(t *testing.T) {
 }
 
 func TestValuesAtTheirLimitsAreAccepted(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 
 	actual := pushRecapChange(client, apitest.BuildRecap(apitest.Object{
 		"id": strings.Repeat("a", 64), "durationSec": 180, "waveformLevels": slices.Repeat([]int{100}, 128),
@@ -125,14 +125,14 @@ func TestValuesAtTheirLimitsAreAccepted(t *testing.T) {
 }
 
 func TestPushOf101RecordsIsRefused(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 	request := apitest.Object{apitest.Recaps: slices.Repeat([]any{apitest.BuildRecap(nil)}, 100), apitest.Cards: []any{apitest.BuildChange("c1", nil)}}
 
 	client.Post("/sync", request).RequireError(http.StatusBadRequest, apperror.TooManyRecords)
 }
 
 func TestJSONBodyAbove4MBIsRefused(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 
 	actual := client.Post("/sync", apitest.Object{"padding": strings.Repeat("a", 4<<20)})
 
@@ -140,7 +140,7 @@ func TestJSONBodyAbove4MBIsRefused(t *testing.T) {
 }
 
 func TestMalformedPushBodyIsRefused(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 
 	for _, body := range []string{"", "{", "[]", `{"recaps": 7}`} {
 		client.Post("/sync", []byte(body)).RequireError(http.StatusBadRequest, apperror.InvalidRequest)
@@ -148,7 +148,7 @@ func TestMalformedPushBodyIsRefused(t *testing.T) {
 }
 
 func TestMalformedCursorIsRefused(t *testing.T) {
-	_, client := startSyncClient(t)
+	_, client := startParallelTest(t)
 
 	for _, cursor := range []string{"yesterday", "%00", "2026-04-16"} {
 		client.Get("/sync?since="+cursor).RequireError(http.StatusBadRequest, apperror.InvalidRequest)

@@ -16,13 +16,15 @@ const ipv6PrefixLength = 64
 // rateLimit caps the events of one action within a rolling window. The cap per network address is
 // far higher than the cap per email, because all visitors in a hall share one address.
 type rateLimit struct {
-	action        string
-	window        time.Duration
+	action string
+	window time.Duration
+	// maxPerEmail is 0 for a limit that counts only addresses.
 	maxPerEmail   int
 	maxPerAddress int
 }
 
 var (
+	signUpLimit        = rateLimit{action: "sign_up", window: time.Hour, maxPerAddress: 2000}
 	signInFailureLimit = rateLimit{action: "sign_in_failure", window: 15 * time.Minute, maxPerEmail: 10, maxPerAddress: 300}
 	resetRequestLimit  = rateLimit{action: "reset_request", window: time.Hour, maxPerEmail: 5, maxPerAddress: 100}
 	resetFailureLimit  = rateLimit{action: "reset_failure", window: 24 * time.Hour, maxPerEmail: 20, maxPerAddress: 1000}
@@ -41,10 +43,12 @@ type rateLimitSubject struct {
 }
 
 func (s *Service) newRateLimiter(limit rateLimit, email string, address netip.Addr) rateLimiter {
-	return rateLimiter{limit: limit, subjects: []rateLimitSubject{
-		{hash: s.hashEmail(email), maxCount: limit.maxPerEmail},
-		{hash: hashWithSecret(s.secret, "address", formatNetwork(address)), maxCount: limit.maxPerAddress},
-	}}
+	var subjects []rateLimitSubject
+	if limit.maxPerEmail > 0 {
+		subjects = append(subjects, rateLimitSubject{hash: s.hashEmail(email), maxCount: limit.maxPerEmail})
+	}
+	addressHash := hashWithSecret(s.secret, "address", formatNetwork(address))
+	return rateLimiter{limit: limit, subjects: append(subjects, rateLimitSubject{hash: addressHash, maxCount: limit.maxPerAddress})}
 }
 
 func (s *Service) hashEmail(email string) []byte {
@@ -84,6 +88,14 @@ func (r rateLimiter) lockAndCheckLimit(ctx context.Context, tx postgres.Tx) erro
 		}
 	}
 	return r.checkLimit(ctx, tx.Queries)
+}
+
+// admitEvent records one event, or returns the error of checkLimit.
+func (r rateLimiter) admitEvent(ctx context.Context, tx postgres.Tx) error {
+	if err := r.lockAndCheckLimit(ctx, tx); err != nil {
+		return err
+	}
+	return r.recordEvent(ctx, tx)
 }
 
 func (r rateLimiter) recordEvent(ctx context.Context, tx postgres.Tx) error {

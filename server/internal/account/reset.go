@@ -30,7 +30,7 @@ func (s *Service) RequestPasswordReset(ctx context.Context, emailInput string, c
 	}
 	limiter := s.newRateLimiter(resetRequestLimit, email, clientAddress)
 	return s.database.Write(ctx, func(tx postgres.Tx) error {
-		if err := limiter.lockAndCheckLimit(ctx, tx); err != nil {
+		if err := limiter.admitEvent(ctx, tx); err != nil {
 			return err
 		}
 		user, err := tx.GetUserByEmail(ctx, email)
@@ -40,18 +40,14 @@ func (s *Service) RequestPasswordReset(ctx context.Context, emailInput string, c
 		if _, err := s.jobs.InsertTx(ctx, tx.Pgx, resetEmailArgs{UserID: user.ID}, nil); err != nil {
 			return fmt.Errorf("enqueue reset email: %w", err)
 		}
-		return limiter.recordEvent(ctx, tx)
+		return nil
 	})
 }
 
 // ConfirmPasswordReset sets the password in credentials if code is the account's current reset
 // code. It ends every session of the account and opens a new one.
 func (s *Service) ConfirmPasswordReset(ctx context.Context, credentials Credentials, code string, clientAddress netip.Addr) (Session, error) {
-	email, err := normalizeEmail(credentials.Email)
-	if err != nil {
-		return Session{}, err
-	}
-	password, err := normalizePassword(credentials.Password)
+	email, password, err := normalizeCredentials(credentials)
 	if err != nil {
 		return Session{}, err
 	}

@@ -7,30 +7,23 @@ import (
 
 	"boothnote.app/server/internal/apperror"
 	"boothnote.app/server/internal/language"
-	"boothnote.app/server/internal/mail"
 	"boothnote.app/server/internal/postgres"
 )
 
 var (
-	errInvalidEmail       = apperror.New(apperror.InvalidEmail, "Enter a valid email address.")
 	errEmailTaken         = apperror.New(apperror.EmailTaken, "This email already has an account. Sign in instead.")
 	errInvalidCredentials = apperror.New(apperror.InvalidCredentials, "The email or password is incorrect.")
 )
 
-// Credentials is an email and a password as the user typed them.
-type Credentials struct {
-	Email    string
-	Password string
-}
-
 // SignUp creates an account and opens a session. An unsupported languageTag gives English.
-func (s *Service) SignUp(ctx context.Context, credentials Credentials, languageTag string) (Session, error) {
-	email, err := normalizeEmail(credentials.Email)
+func (s *Service) SignUp(ctx context.Context, credentials Credentials, languageTag string, clientAddress netip.Addr) (Session, error) {
+	email, password, err := normalizeCredentials(credentials)
 	if err != nil {
 		return Session{}, err
 	}
-	password, err := normalizePassword(credentials.Password)
-	if err != nil {
+	// The attempt is counted before bcrypt runs, and also if the email is taken.
+	limiter := s.newRateLimiter(signUpLimit, email, clientAddress)
+	if err := s.database.Write(ctx, func(tx postgres.Tx) error { return limiter.admitEvent(ctx, tx) }); err != nil {
 		return Session{}, err
 	}
 	passwordHash, err := hashPassword(password, s.bcryptCost)
@@ -129,12 +122,4 @@ func (s *Service) attemptSession(
 		return Session{}, refusal
 	}
 	return session, err
-}
-
-func normalizeEmail(input string) (string, error) {
-	email, isValid := mail.NormalizeAddress(input)
-	if !isValid {
-		return "", errInvalidEmail
-	}
-	return email, nil
 }

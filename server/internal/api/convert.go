@@ -120,6 +120,18 @@ func NewCard(row postgres.Card) Card {
 	}
 }
 
+// NewSummary converts a summary row.
+func NewSummary(row postgres.Summary) SummaryEmail {
+	return SummaryEmail{
+		ID:        row.ID,
+		DayKey:    row.DayKey,
+		Recipient: row.Recipient,
+		RecapIds:  row.RecapIds,
+		Status:    SummaryStatus(row.Status),
+		SentAt:    row.SentAt,
+	}
+}
+
 // ConvertAll converts each row. The result is never nil, so it encodes as a JSON array.
 func ConvertAll[Row, Record any](rows []Row, convert func(Row) Record) []Record {
 	records := make([]Record, len(rows))

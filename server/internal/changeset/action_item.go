@@ -27,7 +27,7 @@ func (t actionItemTable) load(ctx context.Context, id string) (postgres.ActionIt
 func (actionItemTable) convert(row postgres.ActionItem) api.ActionItem { return api.NewActionItem(row) }
 
 func (actionItemTable) getVersion(row postgres.ActionItem) version {
-	return version{row.UpdatedAt, row.ChangeHash}
+	return version{row.UpdatedAt, row.ChangeHashes}
 }
 
 func (actionItemTable) isDeletedByUser(row postgres.ActionItem) bool {
@@ -73,16 +73,16 @@ func (t actionItemTable) saveTombstone(ctx context.Context, row postgres.ActionI
 // save also marks the item as touched by the user.
 func (t actionItemTable) save(ctx context.Context, row postgres.ActionItem, next version) error {
 	return t.tx.SavePushedActionItem(ctx, postgres.SavePushedActionItemParams{
-		UserID:     t.tx.UserID,
-		ID:         row.ID,
-		RecapID:    row.RecapID,
-		Position:   row.Position,
-		Text:       row.Text,
-		DueHint:    row.DueHint,
-		Done:       row.Done,
-		Deleted:    row.Deleted,
-		UpdatedAt:  next.updatedAt,
-		ChangedAt:  t.tx.ChangedAt,
-		ChangeHash: next.changeHash,
+		UserID:       t.tx.UserID,
+		ID:           row.ID,
+		RecapID:      row.RecapID,
+		Position:     row.Position,
+		Text:         row.Text,
+		DueHint:      row.DueHint,
+		Done:         row.Done,
+		Deleted:      row.Deleted,
+		UpdatedAt:    next.updatedAt,
+		ChangedAt:    t.tx.ChangedAt,
+		ChangeHashes: next.changeHashes,
 	})
 }

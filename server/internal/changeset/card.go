@@ -33,7 +33,7 @@ func (t cardTable) load(ctx context.Context, id string) (postgres.Card, error) {
 func (cardTable) convert(row postgres.Card) api.Card { return api.NewCard(row) }
 
 func (cardTable) getVersion(row postgres.Card) version {
-	return version{row.UpdatedAt, row.ChangeHash}
+	return version{row.UpdatedAt, row.ChangeHashes}
 }
 
 func (cardTable) isDeletedByUser(row postgres.Card) bool { return row.Deleted }
@@ -103,6 +103,6 @@ func (t cardTable) save(ctx context.Context, row postgres.Card, next version) er
 		Deleted:        row.Deleted,
 		UpdatedAt:      next.updatedAt,
 		ChangedAt:      t.tx.ChangedAt,
-		ChangeHash:     next.changeHash,
+		ChangeHashes:   next.changeHashes,
 	})
 }

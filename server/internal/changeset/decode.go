@@ -15,8 +15,9 @@ type change struct {
 	isDeletion bool
 	// editedAt is the entry's updatedAt, which is in the future if the phone's clock is ahead.
 	editedAt time.Time
-	// next is the version to store: its updatedAt is editedAt, clamped to the server's clock.
-	next version
+	// updatedAt is editedAt, clamped to the server's clock.
+	updatedAt time.Time
+	hash      int64
 }
 
 func decodeID(body json.RawMessage) (string, error) {
@@ -43,11 +44,11 @@ func decodeChange(body json.RawMessage, now time.Time) (change, error) {
 	}
 	hash := fnv.New64a()
 	hash.Write(body)
-	next := version{updatedAt: editedAt, changeHash: int64(hash.Sum64())}
+	updatedAt := editedAt
 	if editedAt.After(now) {
-		next.updatedAt = now.Truncate(time.Millisecond)
+		updatedAt = now.Truncate(time.Millisecond)
 	}
-	return change{body: body, isDeletion: fields.Deleted, editedAt: editedAt, next: next}, nil
+	return change{body: body, isDeletion: fields.Deleted, editedAt: editedAt, updatedAt: updatedAt, hash: int64(hash.Sum64())}, nil
 }
 
 // decodeFields ignores every field that Fields does not declare, the server's own included.

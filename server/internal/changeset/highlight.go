@@ -35,7 +35,7 @@ func (t highlightTable) load(ctx context.Context, id string) (postgres.Highlight
 func (highlightTable) convert(row postgres.Highlight) api.Highlight { return api.NewHighlight(row) }
 
 func (highlightTable) getVersion(row postgres.Highlight) version {
-	return version{row.UpdatedAt, row.ChangeHash}
+	return version{row.UpdatedAt, row.ChangeHashes}
 }
 
 func (highlightTable) isDeletedByUser(row postgres.Highlight) bool {
@@ -87,20 +87,20 @@ func (t highlightTable) saveTombstone(ctx context.Context, row postgres.Highligh
 // save also marks the highlight as verified and as touched by the user.
 func (t highlightTable) save(ctx context.Context, row postgres.Highlight, next version) error {
 	return t.tx.SavePushedHighlight(ctx, postgres.SavePushedHighlightParams{
-		UserID:      t.tx.UserID,
-		ID:          row.ID,
-		RecapID:     row.RecapID,
-		Position:    row.Position,
-		Kind:        row.Kind,
-		Text:        row.Text,
-		Amount:      row.Amount,
-		Currency:    row.Currency,
-		Unit:        row.Unit,
-		SourceQuote: row.SourceQuote,
-		Deleted:     row.Deleted,
-		UpdatedAt:   next.updatedAt,
-		ChangedAt:   t.tx.ChangedAt,
-		ChangeHash:  next.changeHash,
+		UserID:       t.tx.UserID,
+		ID:           row.ID,
+		RecapID:      row.RecapID,
+		Position:     row.Position,
+		Kind:         row.Kind,
+		Text:         row.Text,
+		Amount:       row.Amount,
+		Currency:     row.Currency,
+		Unit:         row.Unit,
+		SourceQuote:  row.SourceQuote,
+		Deleted:      row.Deleted,
+		UpdatedAt:    next.updatedAt,
+		ChangedAt:    t.tx.ChangedAt,
+		ChangeHashes: next.changeHashes,
 	})
 }
 

@@ -3,6 +3,7 @@ package changeset
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"boothnote.app/server/internal/api"
@@ -20,7 +21,8 @@ func (s *Service) Pull(ctx context.Context, userID, cursor string) (api.ChangePa
 	var since time.Time
 	if cursor != "" {
 		var err error
-		if since, err = time.Parse(time.RFC3339, cursor); err != nil {
+		// An offset's unescaped plus sign arrives as a space.
+		if since, err = time.Parse(time.RFC3339, strings.ReplaceAll(cursor, " ", "+")); err != nil {
 			return api.ChangePage{}, validate.Errorf("since must be an ISO 8601 time with a zone.")
 		}
 	}

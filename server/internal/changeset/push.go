@@ -28,7 +28,7 @@ func (s *Service) Push(ctx context.Context, userID string, request api.PushReque
 	}
 	var response api.PushResponse
 	err := s.database.WriteAsUser(ctx, userID, func(tx postgres.UserTx) (err error) {
-		push := &pushTx{UserTx: tx, service: s}
+		push := &pushTx{UserTx: tx, service: s, confirmedIDs: request.ConfirmedIds}
 		if response, err = push.applyRequest(ctx, request); err != nil {
 			return err
 		}
@@ -47,8 +47,10 @@ func (s *Service) Push(ctx context.Context, userID string, request api.PushReque
 // pushTx is the transaction of one push.
 type pushTx struct {
 	postgres.UserTx
-	service    *Service
-	hasWritten bool
+	service *Service
+	// confirmedIDs name the records that the phone has received from the server before.
+	confirmedIDs []string
+	hasWritten   bool
 }
 
 // applyRequest applies cards before the recaps that link them, and recaps before their items.

@@ -47,7 +47,7 @@ func (t recapTable) load(ctx context.Context, id string) (postgres.Recap, error)
 func (recapTable) convert(row postgres.Recap) api.Recap { return api.NewRecap(row) }
 
 func (recapTable) getVersion(row postgres.Recap) version {
-	return version{row.UpdatedAt, row.ChangeHash}
+	return version{row.UpdatedAt, row.ChangeHashes}
 }
 
 func (recapTable) isDeletedByUser(row postgres.Recap) bool { return row.Deleted }
@@ -65,10 +65,16 @@ func (recapTable) newRow(id string, createdAt time.Time) postgres.Recap {
 
 func (recapTable) prepareInsert(_ context.Context, row postgres.Recap, body json.RawMessage) (postgres.Recap, error) {
 	fields, err := decodeFields[recapFields](body)
-	if err == nil && (fields.RecordedAt == nil || fields.DayKey == nil || fields.DurationSec == nil || fields.Language == nil) {
-		err = validate.Errorf("A new recap needs recordedAt, dayKey, durationSec and language.")
+	if err != nil {
+		return row, err
 	}
-	return row, err
+	if fields.RecordedAt == nil || fields.DayKey == nil || fields.DurationSec == nil || fields.Language == nil {
+		return row, validate.Errorf("A new recap needs recordedAt, dayKey, durationSec and language.")
+	}
+	recordedAt, _ := time.Parse(time.RFC3339, *fields.RecordedAt) // merge reports an invalid time.
+	_, offsetSeconds := recordedAt.Zone()
+	row.UtcOffsetMinutes = offsetSeconds / 60
+	return row, nil
 }
 
 func (t recapTable) merge(ctx context.Context, stored postgres.Recap, body json.RawMessage) (postgres.Recap, error) {
@@ -156,7 +162,7 @@ func (t recapTable) save(ctx context.Context, row postgres.Recap, next version) 
 		Deleted:                  row.Deleted,
 		UpdatedAt:                next.updatedAt,
 		ChangedAt:                t.tx.ChangedAt,
-		ChangeHash:               next.changeHash,
+		ChangeHashes:             next.changeHashes,
 	})
 }
 

@@ -5,16 +5,32 @@ import (
 	"encoding/json"
 	"errors"
 	"reflect"
+	"slices"
 	"time"
 
 	"boothnote.app/server/internal/api"
+	"boothnote.app/server/internal/apperror"
 	"boothnote.app/server/internal/postgres"
 )
 
-// version identifies the last change applied to a row.
+const maxChangeHashCount = 20
+
+// version identifies the last changes applied to a row.
 type version struct {
-	updatedAt  time.Time
-	changeHash int64
+	updatedAt time.Time
+	// changeHashes has the newest change first. The time alone cannot identify a repeated change: one
+	// from a phone whose clock is ahead would beat every edit made since its first delivery.
+	changeHashes []int64
+}
+
+// appendChange returns the version after applied. updatedAt never decreases, even for an old deletion.
+func (v version) appendChange(applied change) version {
+	hashes := append([]int64{applied.hash}, v.changeHashes...)
+	next := version{updatedAt: applied.updatedAt, changeHashes: hashes[:min(len(hashes), maxChangeHashCount)]}
+	if v.updatedAt.After(next.updatedAt) {
+		next.updatedAt = v.updatedAt
+	}
+	return next
 }
 
 // editableTable is what the conflict rule needs from one kind of row.
@@ -39,7 +55,10 @@ type recordTable[Row, Record any] interface {
 	saveTombstone(ctx context.Context, row Row, next version) error
 }
 
-var errRecapDeleted = errors.New("the item's recap is deleted")
+var (
+	errRecapDeleted = errors.New("the item's recap is deleted")
+	errRecordLost   = apperror.New(apperror.NotFound, "The server no longer has this item. It may have been restored from an older backup.")
+)
 
 // resolveRecordChange applies one change. A rejection comes with an *apperror.Error.
 func resolveRecordChange[Row, Record any](
@@ -52,7 +71,7 @@ func resolveRecordChange[Row, Record any](
 	row, err := table.load(ctx, id)
 	isNew := postgres.IsNotFound(err)
 	if isNew {
-		row = table.newRow(id, change.next.updatedAt)
+		row = table.newRow(id, change.updatedAt)
 	} else if err != nil {
 		return api.PushOutcomeRejected, err
 	}
@@ -63,17 +82,16 @@ func resolveRecordChange[Row, Record any](
 	case table.isDeletedByUser(row):
 		return api.PushOutcomeSuperseded, nil
 	case change.isDeletion:
-		// A deletion wins even if it is older, but a record's updatedAt never decreases.
-		if stored := table.getVersion(row); stored.updatedAt.After(change.next.updatedAt) {
-			change.next.updatedAt = stored.updatedAt
-		}
 		tx.hasWritten = true
-		return api.PushOutcomeApplied, table.saveTombstone(ctx, row, change.next)
+		return api.PushOutcomeApplied, table.saveTombstone(ctx, row, table.getVersion(row).appendChange(change))
+	case isNew && slices.Contains(tx.confirmedIDs, id):
+		// A row made of the changed fields alone would replace the phone's complete copy.
+		return api.PushOutcomeRejected, errRecordLost
 	case isNew:
 		row, err = table.prepareInsert(ctx, row, body)
 		if errors.Is(err, errRecapDeleted) {
 			tx.hasWritten = true
-			return api.PushOutcomeSuperseded, table.saveTombstone(ctx, row, change.next)
+			return api.PushOutcomeSuperseded, table.saveTombstone(ctx, row, table.getVersion(row).appendChange(change))
 		}
 		if err != nil {
 			return api.PushOutcomeRejected, err
@@ -87,7 +105,7 @@ func resolveEdit[Row any](
 	ctx context.Context, tx *pushTx, table editableTable[Row], row Row, change change,
 ) (api.PushOutcome, error) {
 	stored := table.getVersion(row)
-	if change.next.changeHash == stored.changeHash {
+	if slices.Contains(stored.changeHashes, change.hash) {
 		return api.PushOutcomeApplied, nil
 	}
 	merged, err := table.merge(ctx, row, change.body)
@@ -97,7 +115,7 @@ func resolveEdit[Row any](
 	// The unclamped time is compared, so two clamped edits within one millisecond stay in order.
 	case change.editedAt.After(stored.updatedAt):
 		tx.hasWritten = true
-		return api.PushOutcomeApplied, table.saveEdit(ctx, row, merged, change.next)
+		return api.PushOutcomeApplied, table.saveEdit(ctx, row, merged, stored.appendChange(change))
 	case reflect.DeepEqual(merged, row):
 		return api.PushOutcomeApplied, nil
 	default:

@@ -42,7 +42,7 @@ func (tx *pushTx) resolveSettingsChange(ctx context.Context, body json.RawMessag
 type settingsTable struct{ tx *pushTx }
 
 func (settingsTable) getVersion(row postgres.User) version {
-	return version{row.SettingsUpdatedAt, row.SettingsChangeHash}
+	return version{row.SettingsUpdatedAt, row.SettingsChangeHashes}
 }
 
 func (settingsTable) merge(_ context.Context, row postgres.User, body json.RawMessage) (postgres.User, error) {
@@ -58,12 +58,12 @@ func (settingsTable) merge(_ context.Context, row postgres.User, body json.RawMe
 
 func (t settingsTable) saveEdit(ctx context.Context, _, after postgres.User, next version) error {
 	return t.tx.SavePushedSettings(ctx, postgres.SavePushedSettingsParams{
-		ID:                 t.tx.UserID,
-		PreferredLanguage:  after.PreferredLanguage,
-		DefaultRecipient:   after.DefaultRecipient,
-		CurrentEvent:       after.CurrentEvent,
-		SettingsUpdatedAt:  next.updatedAt,
-		SettingsChangedAt:  t.tx.ChangedAt,
-		SettingsChangeHash: next.changeHash,
+		ID:                   t.tx.UserID,
+		PreferredLanguage:    after.PreferredLanguage,
+		DefaultRecipient:     after.DefaultRecipient,
+		CurrentEvent:         after.CurrentEvent,
+		SettingsUpdatedAt:    next.updatedAt,
+		SettingsChangedAt:    t.tx.ChangedAt,
+		SettingsChangeHashes: next.changeHashes,
 	})
 }

@@ -14,7 +14,7 @@ func (h *Handlers) SignUp(ctx context.Context, request api.SignUpRequestObject) 
 	if request.Body.PreferredLanguage != nil {
 		languageTag = *request.Body.PreferredLanguage
 	}
-	session, err := h.Accounts.SignUp(ctx, credentials, languageTag)
+	session, err := h.Accounts.SignUp(ctx, credentials, languageTag, getClientAddress(ctx))
 	if err != nil {
 		return nil, err
 	}

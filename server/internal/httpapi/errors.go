@@ -81,7 +81,7 @@ func classifyError(err error) *apperror.Error {
 		return failure
 	}
 	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		message := fmt.Sprintf("The upload is larger than %d MB.", tooLarge.Limit/megabyte)
+		message := fmt.Sprintf("The request is larger than %d MB.", tooLarge.Limit/megabyte)
 		return apperror.New(apperror.PayloadTooLarge, message)
 	}
 	if errors.Is(err, context.DeadlineExceeded) || errors.Is(err, os.ErrDeadlineExceeded) {

@@ -10,6 +10,9 @@ import (
 // English is the tag of the default language.
 const English = "en"
 
+// maxTagLength bounds Resolve, whose work grows with the square of the tag's length.
+const maxTagLength = 100
+
 // Language is one supported recording language.
 type Language struct {
 	// Tag is the canonical BCP-47 tag.
@@ -28,6 +31,9 @@ var languageByLowerCaseTag = buildIndex()
 // Resolve returns the language for a tag or alias, ignoring case. It drops trailing subtags until
 // one matches, so pt-BR gives pt and zh-Hant-TW gives zh-Hant.
 func Resolve(tag string) (Language, bool) {
+	if len(tag) > maxTagLength {
+		return Language{}, false
+	}
 	candidate := strings.ReplaceAll(strings.ToLower(strings.TrimSpace(tag)), "_", "-")
 	for {
 		if match, ok := languageByLowerCaseTag[candidate]; ok {

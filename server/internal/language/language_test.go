@@ -1,6 +1,7 @@
 package language
 
 import (
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -8,7 +9,7 @@ import (
 
 func TestResolveReturnsCanonicalTag(t *testing.T) {
 	expectedByInput := map[string]string{
-		"hi": "hi", "HI": "hi", "pt-BR": "pt", "pt_BR": "pt", "zh": "zh-Hans", "zh-tw": "zh-Hant",
+		"hi": "hi", "HI": "hi", "pt-BR": "pt", "pt_BR": "pt", "zh": "zh-Hans", "zh-CN": "zh-Hans", "zh-tw": "zh-Hant",
 		"zh-Hant-TW": "zh-Hant", "iw": "he", "tl": "fil", "no": "nb",
 	}
 	for input, expected := range expectedByInput {
@@ -22,4 +23,10 @@ func TestResolveRefusesUnsupportedTag(t *testing.T) {
 		_, isSupported := Resolve(input)
 		assert.False(t, isSupported, input)
 	}
+}
+
+func TestResolveRefusesOverlongTag(t *testing.T) {
+	_, isSupported := Resolve("en" + strings.Repeat("-a", 100))
+
+	assert.False(t, isSupported)
 }

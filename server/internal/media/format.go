@@ -34,21 +34,25 @@ type format struct {
 	detectedTypes []string
 }
 
-var mp4Format = format{KindAudio, "MP4 audio", "audio/mp4", []string{"audio/mp4", "audio/x-m4a", "video/mp4"}}
+var (
+	mp4Format  = format{KindAudio, "MP4 audio", "audio/mp4", []string{"audio/mp4", "audio/x-m4a", "video/mp4"}}
+	jpegFormat = format{KindImage, "a JPEG image", "image/jpeg", []string{"image/jpeg"}}
+)
 
 var formatByExtension = map[string]format{
-	"aac": {KindAudio, "AAC audio", "audio/aac", []string{"audio/aac"}},
-	"m4a": mp4Format,
-	"mp4": mp4Format,
-	"jpg": {KindImage, "a JPEG image", "image/jpeg", []string{"image/jpeg"}},
-	"png": {KindImage, "a PNG image", "image/png", []string{"image/png"}},
+	"aac":  {KindAudio, "AAC audio", "audio/aac", []string{"audio/aac"}},
+	"m4a":  mp4Format,
+	"mp4":  mp4Format,
+	"jpg":  jpegFormat,
+	"jpeg": jpegFormat,
+	"png":  {KindImage, "a PNG image", "image/png", []string{"image/png"}},
 }
 
 func parseKey(key string) (recordID string, keyFormat format, err error) {
 	recordID, extension, _ := strings.Cut(key, ".")
 	keyFormat, isKnown := formatByExtension[extension]
 	if !isKnown || validate.ID("key", recordID) != nil {
-		return "", format{}, validate.Errorf("key must be a record ID followed by .aac, .m4a, .mp4, .jpg or .png.")
+		return "", format{}, validate.Errorf("key must be a record ID followed by .aac, .m4a, .mp4, .jpg, .jpeg or .png.")
 	}
 	return recordID, keyFormat, nil
 }

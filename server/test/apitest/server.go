@@ -51,10 +51,10 @@ type Server struct {
 	httpClient *http.Client
 }
 
-// StartServer starts a server with a new database and media directory.
+// StartServer starts a server with an empty database and media directory.
 func StartServer(t *testing.T, options ...Option) *Server {
 	t.Helper()
-	return StartServerOn(t, testdb.CreateForTest(t), t.TempDir(), options...)
+	return StartServerOn(t, testdb.AcquireForTest(t), t.TempDir(), options...)
 }
 
 // StartServerOn starts a server on existing storage, as a second process or after a restart.

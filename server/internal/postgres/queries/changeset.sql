@@ -41,7 +41,7 @@ INSERT INTO recaps (
     user_id, id, recorded_at, day_key, utc_offset_minutes, event, vendor_name, booth,
     audio_remote_key, duration_sec, waveform_levels, language, transcript_original,
     transcript_english, transcript_original_edited, transcript_english_edited, card_ids, deleted,
-    updated_at, changed_at, change_hash
+    updated_at, changed_at, change_hashes
 ) VALUES (
     $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21
 )
@@ -50,41 +50,41 @@ ON CONFLICT (user_id, id) DO UPDATE SET
     booth = $8, audio_remote_key = $9, duration_sec = $10, waveform_levels = $11, language = $12,
     transcript_original = $13, transcript_english = $14, transcript_original_edited = $15,
     transcript_english_edited = $16, card_ids = $17, deleted = $18, updated_at = $19,
-    changed_at = $20, change_hash = $21;
+    changed_at = $20, change_hashes = $21;
 
 -- name: SavePushedHighlight :exec
 INSERT INTO highlights (
     user_id, id, recap_id, position, kind, text, amount, currency, unit, source_quote, deleted,
-    updated_at, changed_at, change_hash, user_touched
+    updated_at, changed_at, change_hashes, user_touched
 ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, true)
 ON CONFLICT (user_id, id) DO UPDATE SET
     position = $4, kind = $5, text = $6, amount = $7, currency = $8, unit = $9, source_quote = $10,
-    deleted = $11, updated_at = $12, changed_at = $13, change_hash = $14,
+    deleted = $11, updated_at = $12, changed_at = $13, change_hashes = $14,
     amount_verified = true, user_touched = true, removed_by_extraction = false;
 
 -- name: SavePushedActionItem :exec
 INSERT INTO action_items (
     user_id, id, recap_id, position, text, due_hint, done, deleted, updated_at, changed_at,
-    change_hash, user_touched
+    change_hashes, user_touched
 ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, true)
 ON CONFLICT (user_id, id) DO UPDATE SET
     position = $4, text = $5, due_hint = $6, done = $7, deleted = $8, updated_at = $9,
-    changed_at = $10, change_hash = $11, user_touched = true, removed_by_extraction = false;
+    changed_at = $10, change_hashes = $11, user_touched = true, removed_by_extraction = false;
 
 -- name: SavePushedCard :exec
 INSERT INTO cards (
     user_id, id, image_remote_key, name, company, title, phone, email, website, typed_fields,
-    saved_to_device, created_at, deleted, updated_at, changed_at, change_hash
+    saved_to_device, created_at, deleted, updated_at, changed_at, change_hashes
 ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
 ON CONFLICT (user_id, id) DO UPDATE SET
     image_remote_key = $3, name = $4, company = $5, title = $6, phone = $7, email = $8,
     website = $9, typed_fields = $10, saved_to_device = $11, created_at = $12, deleted = $13,
-    updated_at = $14, changed_at = $15, change_hash = $16;
+    updated_at = $14, changed_at = $15, change_hashes = $16;
 
 -- name: SavePushedSettings :exec
 UPDATE users SET
     preferred_language = $2, default_recipient = $3, current_event = $4, settings_updated_at = $5,
-    settings_changed_at = $6, settings_change_hash = $7
+    settings_changed_at = $6, settings_change_hashes = $7
 WHERE id = $1;
 
 -- name: EraseRecapHighlights :exec

@@ -9,6 +9,7 @@ import (
 	"golang.org/x/text/unicode/norm"
 
 	"boothnote.app/server/internal/apperror"
+	"boothnote.app/server/internal/mail"
 )
 
 const (
@@ -18,10 +19,33 @@ const (
 )
 
 var (
+	errInvalidEmail     = apperror.New(apperror.InvalidEmail, "Enter a valid email address.")
 	errPasswordTooShort = apperror.New(apperror.PasswordTooShort, "Use a password of at least 8 characters.")
 	errPasswordTooLong  = apperror.New(apperror.PasswordTooLong, "Use a shorter password. The limit is 72 bytes: 72 English letters, or fewer in other scripts.")
 	errPasswordHasNUL   = apperror.New(apperror.InvalidRequest, "The password contains a character that cannot be stored.")
 )
+
+// Credentials is an email and a password as the user typed them.
+type Credentials struct {
+	Email    string
+	Password string
+}
+
+func normalizeCredentials(credentials Credentials) (email, password string, err error) {
+	if email, err = normalizeEmail(credentials.Email); err != nil {
+		return "", "", err
+	}
+	password, err = normalizePassword(credentials.Password)
+	return email, password, err
+}
+
+func normalizeEmail(input string) (string, error) {
+	email, isValid := mail.NormalizeAddress(input)
+	if !isValid {
+		return "", errInvalidEmail
+	}
+	return email, nil
+}
 
 // normalizePassword applies the password limits. It returns the NFC form, since keyboards differ
 // in how they encode the same accented letter.
