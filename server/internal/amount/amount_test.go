@@ -23,7 +23,7 @@ func findValues(text string) []float64 {
 }
 
 func TestReadsEveryLabelledSentence(t *testing.T) {
-	for _, fileName := range []string{"reference.json", "spoken-1.json", "spoken-2.json"} {
+	for _, fileName := range []string{"reference.json", "spoken-1.json", "spoken-2.json", "spoken-3.json"} {
 		t.Run(fileName, func(t *testing.T) {
 			content, err := os.ReadFile(filepath.Join("testdata", fileName))
 			require.NoError(t, err)

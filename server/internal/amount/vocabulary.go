@@ -52,7 +52,7 @@ var (
 	functionWords = newWordSet(`a an the per each apiece for at in on of to from with without by if and or but
 		so is was are were it i we he she they that which costs cost goes comes has looks seems sells would will
 		plus including excluding only just about around now today instead after before when because fob cif exw ex
-		net there here too though more less extra better best`)
+		net wholesale retail delivered landed installed there here too though more less extra better best`)
 )
 
 func newWordSet(words string) map[string]bool {

@@ -3,6 +3,7 @@
 package extraction
 
 import (
+	"context"
 	"encoding/json"
 	"fmt"
 	"reflect"
@@ -57,6 +58,20 @@ type Result struct {
 	Highlights []Highlight `json:"highlights"`
 	Actions    []Action    `json:"actions"`
 	VendorName *string     `json:"vendorName"`
+}
+
+// Extract asks extractor for the items of transcriptEnglish, and parses and verifies its reply.
+func Extract(ctx context.Context, extractor model.Extractor, transcriptEnglish string) (Result, error) {
+	reply, err := extractor.Extract(ctx, transcriptEnglish)
+	if err != nil {
+		return Result{}, err
+	}
+	result, err := Parse(reply)
+	if err != nil {
+		return Result{}, err
+	}
+	result.Highlights = VerifyAmounts(result.Highlights, transcriptEnglish)
+	return result, nil
 }
 
 // Parse validates and normalizes an Extractor's reply, and drops empty and duplicate items.

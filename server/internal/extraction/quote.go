@@ -20,15 +20,16 @@ const (
 
 var (
 	// A comma or full stop without a space after it is part of a number or a name.
-	clauseEndPattern = regexp.MustCompile(`[,.;:!?]+(?:\s+|$)|[\n()"“”]|\s[–—]\s`)
-	// suffixEndPattern matches the first word that is not part of an amount's currency and unit.
-	suffixEndPattern = regexp.MustCompile(`(?i)^(?:and|but|or|so|if|when|for|with|without|at|in|on|of|from|by|` +
-		`that|which|because|is|are|was|it|i|we|he|she|they|you|the|plus|including|depending|um|uh|er|to|up)$`)
+	clauseEndPattern      = regexp.MustCompile(`[,.;:!?]+(?:\s+|$)|[\n()"“”]|\s[–—]\s`)
 	wordPattern           = regexp.MustCompile(`\S+`)
 	currencyPrefixPattern = regexp.MustCompile(`([A-Z]{0,2}\p{Sc}|\b[A-Z]{3}|\bR[sMp]\.?) ?$`)
 	rangeStartPattern     = regexp.MustCompile(`^\s?(?:to|-|–)\s?\p{Sc}?\d`)
 	minimumPrefixPattern  = regexp.MustCompile(`(?i)\b(?:minimum|moq|at least)\b(?:\s+\S+){0,4}\s*$`)
 )
+
+// stopWords are neither keywords nor part of an amount's currency and unit.
+var stopWords = strings.Fields(`and but or so if when for with without at in on of from by that which because is
+	are was it i we he she they you the plus including depending um uh er to up`)
 
 // occurrence is an amount in a transcript, with the text around it.
 type occurrence struct {
@@ -62,7 +63,7 @@ func findSuffix(clause string) string {
 	for index, bounds := range wordPattern.FindAllStringIndex(clause, maxSuffixWordCount) {
 		word := clause[bounds[0]:bounds[1]]
 		isRangeConnector := index == 0 && rangeStartPattern.MatchString(clause)
-		if (suffixEndPattern.MatchString(word) && !isRangeConnector) || !utf8.ValidString(word) {
+		if (slices.Contains(stopWords, strings.ToLower(word)) && !isRangeConnector) || !utf8.ValidString(word) {
 			break
 		}
 		end = bounds[1]
@@ -74,9 +75,7 @@ func (o occurrence) hasCurrency() bool {
 	const maxWordDistance = 3
 	words := strings.Fields(o.text + " " + o.suffix)
 	words = words[:min(len(words), len(strings.Fields(o.text))+maxWordDistance)]
-	return o.currencyPrefix != "" || slices.ContainsFunc(words, func(word string) bool {
-		return amount.IsCurrency(word) || strings.HasPrefix(word, "cent") && len(word) <= len("cents")
-	})
+	return o.currencyPrefix != "" || slices.ContainsFunc(words, isMoneyWord)
 }
 
 // buildQuote returns "28 dollars per carat" for a price, or "at least 50 carats" for an MOQ.
@@ -102,23 +101,39 @@ func (o occurrence) buildQuote(kind Kind) string {
 	return o.text
 }
 
-// findClause returns the clause of transcript with the most keywords of text, if it has at least half.
-func findClause(transcript, text string) *string {
+// quotableClause is a clause that is short enough to be a quote.
+type quotableClause struct {
+	text     string
+	keywords []string
+}
+
+func listQuotableClauses(transcript string) []quotableClause {
+	var clauses []quotableClause
+	for _, text := range clauseEndPattern.Split(transcript, -1) {
+		if len(text) <= maxQuoteLength {
+			clauses = append(clauses, quotableClause{strings.TrimSpace(text), splitKeywords(text)})
+		}
+	}
+	return clauses
+}
+
+// findClause returns the clause with the most keywords of text, if it has at least half.
+func findClause(clauses []quotableClause, text string) *string {
 	keywords := splitKeywords(text)
-	var bestClause *string
+	var bestText *string
 	bestCount := (len(keywords) - 1) / 2
-	for _, clause := range clauseEndPattern.Split(transcript, -1) {
-		clauseWords, count := splitKeywords(clause), 0
+	for _, clause := range clauses {
+		count := 0
 		for _, keyword := range keywords {
-			if slices.Contains(clauseWords, keyword) {
+			if slices.Contains(clause.keywords, keyword) {
 				count++
 			}
 		}
-		if count > bestCount && len(clause) <= maxQuoteLength {
-			bestClause, bestCount = new(strings.TrimSpace(clause)), count
+		if count > bestCount {
+			bestText, bestCount = &clause.text, count
 		}
 	}
-	return bestClause
+	return bestText
 }
 
 func getFirstClause(text string) string {
@@ -135,7 +150,7 @@ func splitKeywords(text string) []string {
 	var keywords []string
 	isSeparator := func(r rune) bool { return !unicode.IsLetter(r) }
 	for word := range strings.FieldsFuncSeq(strings.ToLower(text), isSeparator) {
-		if !suffixEndPattern.MatchString(word) {
+		if !slices.Contains(stopWords, word) {
 			keywords = append(keywords, singularizeUnit(word))
 		}
 	}

@@ -9,12 +9,6 @@ import (
 	"boothnote.app/server/internal/amount"
 )
 
-// identifierPattern matches the text before a number that names something: "booth 418", "model BW 18".
-// Its group matches where the label is a unit instead: "per style 300 pieces".
-var identifierPattern = regexp.MustCompile(
-	`(?i:\b(per|each) )?\b(?i:booth|stand|stall|hall|table|aisle|pavilion|model|version|style|article|sku)` +
-		`(?i: number| no\.?)?(?: [A-Z]{1,3})? #?$|#$`)
-
 var (
 	minimumPattern = regexp.MustCompile(`(?i)\b(?:minimum|moq|at least|min)\b`)
 	pricePattern   = regexp.MustCompile(`(?i)\b(?:price[sd]?|costs?|rate|quoted?|charges?|asking|per|each|apiece)\b`)
@@ -36,18 +30,22 @@ const (
 // nothing to verify, and quote the clause that has most of their words, if there is one.
 func VerifyAmounts(highlights []Highlight, transcriptEnglish string) []Highlight {
 	mentionsByValue := groupMentions(transcriptEnglish)
+	clauses := listQuotableClauses(transcriptEnglish)
 	kindsByMention := map[amount.Mention]Kind{}
 	verified := slices.Clone(highlights)
 	for index := range verified {
 		highlight := &verified[index]
 		if !highlight.Kind.HasAmount() || highlight.Amount == nil {
-			highlight.SourceQuote, highlight.AmountVerified = findClause(transcriptEnglish, highlight.Text), true
+			highlight.SourceQuote, highlight.AmountVerified = findClause(clauses, highlight.Text), true
 			continue
 		}
 		highlight.SourceQuote, highlight.AmountVerified = nil, false
 		bestScore, bestMention := math.Inf(-1), amount.Mention{}
 		for _, mention := range mentionsByValue[*highlight.Amount] {
 			candidate := newOccurrence(transcriptEnglish, mention)
+			if !candidate.canSupport(*highlight) {
+				continue
+			}
 			score := scoreOccurrence(candidate, *highlight)
 			if kindsByMention[mention] == highlight.Kind {
 				score -= reuseWeight
@@ -60,29 +58,6 @@ func VerifyAmounts(highlights []Highlight, transcriptEnglish string) []Highlight
 		kindsByMention[bestMention] = highlight.Kind
 	}
 	return verified
-}
-
-// groupMentions returns the mentions that can be evidence. Limiting each value's count bounds the
-// ranking time for a transcript that repeats one number thousands of times.
-func groupMentions(transcript string) map[float64][]amount.Mention {
-	const maxOccurrenceCount = 20
-	mentionsByValue := map[float64][]amount.Mention{}
-	for _, mention := range amount.FindMentions(transcript) {
-		if len(mentionsByValue[mention.Value]) < maxOccurrenceCount && !isIdentifier(transcript, mention) {
-			mentionsByValue[mention.Value] = append(mentionsByValue[mention.Value], mention)
-		}
-	}
-	return mentionsByValue
-}
-
-func isIdentifier(transcript string, mention amount.Mention) bool {
-	const maxLabelLength = 24
-	match := identifierPattern.FindStringSubmatch(transcript[max(0, mention.Start-maxLabelLength):mention.Start])
-	if match == nil || match[1] != "" {
-		return false
-	}
-	// "This model 28 dollars" and "the table USD 90" are prices.
-	return !newOccurrence(transcript, mention).hasCurrency()
 }
 
 func scoreOccurrence(candidate occurrence, highlight Highlight) float64 {

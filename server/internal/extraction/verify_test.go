@@ -54,6 +54,13 @@ func TestTheQuoteIsThePhraseThatSupportsTheAmount(t *testing.T) {
 		{"Ruby is 28 dollars per gram. Opal is 28 dollars apiece.", buildPrice("Opal", 28), "28 dollars apiece"},
 		{"They need per style 300 pieces.", buildMOQ(300, "piece"), "300 pieces"},
 		{"They sell this model 28 dollars each.", buildPrice("Lamp", 28), "28 dollars each"},
+		{"It is six dollars forty wholesale.", buildPrice("Linen", 6.4), "six dollars forty wholesale"},
+		{"The minimum is, for that article 500 pieces.", buildMOQ(500, "piece"), "500 pieces"},
+		{"The basic version 95 per set.", buildPrice("Basic", 95), "95 per set"},
+		{"We must sign for 12 months.", buildMOQ(12, "month"), "12 months"},
+		{"It is 28 dollars, no sorry, 26 dollars.", buildPrice("Sapphire", 26), "26 dollars"},
+		{"We need 500 pieces, no wait, 2.20 dollars is the price.", buildMOQ(500, "piece"), "500 pieces"},
+		{"It is 28 dollars, no minimum, 30 days delivery.", buildPrice("Sapphire", 28), "28 dollars"},
 	} {
 		actual := verifyHighlight(testCase.highlight, testCase.transcript)
 
@@ -76,6 +83,35 @@ func TestAnAmountThatTheTranscriptDoesNotStateIsUnverified(t *testing.T) {
 		actual := verifyHighlight(buildPrice("Sapphire", 28), transcript)
 
 		assert.Equal(t, buildPrice("Sapphire", 28), actual, transcript)
+	}
+}
+
+func TestANumberWithAnotherMeaningVerifiesNoPrice(t *testing.T) {
+	for _, transcript := range []string{
+		"Booth 28 quoted 35 dollars.",
+		"The deposit is 28%.",
+		"The deposit is twenty-eight per cent.",
+		"Delivery takes 28 to 35 working days.",
+		"There is a 28-month warranty.",
+	} {
+		assert.False(t, verifyHighlight(buildPrice("Sapphire", 28), transcript).AmountVerified, transcript)
+	}
+}
+
+func TestAnAmountThatTheSpeakerCorrectedIsUnverified(t *testing.T) {
+	for _, transcript := range []string{
+		"It is 28 dollars per carat, no sorry, 26.",
+		"It is $28... uh, no, wait, it's $26.",
+		"It is twenty-eight, I mean twenty-six dollars.",
+		"It is 26 dollars, not 28.",
+	} {
+		assert.False(t, verifyHighlight(buildPrice("Sapphire", 28), transcript).AmountVerified, transcript)
+	}
+}
+
+func TestNoReadingOfAnAmbiguousSpokenPriceIsVerified(t *testing.T) {
+	for _, value := range []float64{12, 50, 12.5, 1250} {
+		assert.False(t, verifyHighlight(buildPrice("Mould", value), "The mould is twelve fifty.").AmountVerified, value)
 	}
 }
 
