@@ -74,7 +74,7 @@ func (r *CardReader) ReadCard(ctx context.Context, image []byte) (model.CardFiel
 }
 
 // selectVoiceNumbers removes labels, duplicates, and any fax number that the model listed as a phone.
-// A line labelled "Tel/Fax" takes calls, so it stays.
+// A number labelled "Tel/Fax", or printed once as "Tel" and once as "Fax", takes calls, so it stays.
 func selectVoiceNumbers(phoneList, faxList string) []string {
 	var faxKeys, keptKeys, numbers []string
 	for _, entry := range splitPhoneList(faxList) {
@@ -84,7 +84,7 @@ func selectVoiceNumbers(phoneList, faxList string) []string {
 		number := strings.TrimSpace(phonePattern.FindString(entry))
 		key := buildComparisonKey(number)
 		isFax := faxLabelPattern.MatchString(entry) || slices.Contains(faxKeys, key)
-		isSharedLine := faxLabelPattern.MatchString(entry) && voiceLabelPattern.MatchString(entry)
+		isSharedLine := voiceLabelPattern.MatchString(entry)
 		if number != "" && (!isFax || isSharedLine) && !slices.Contains(keptKeys, key) {
 			numbers, keptKeys = append(numbers, number), append(keptKeys, key)
 		}

@@ -16,6 +16,9 @@ var errContextExceeded = fmt.Errorf("%w: prompt exceeds the server's context siz
 
 var transcriptTagPattern = regexp.MustCompile(`</?transcript-\w+>`)
 
+// Servers tokenize "<|im_end|>", "<end_of_turn>" and "[INST]" in a message as a message boundary.
+var controlTokenEscaper = strings.NewReplacer("<", "< ", "[", "[ ")
+
 // chatRequest keeps the zero values of Temperature and Stream: Ollama's default temperature is 1.
 type chatRequest struct {
 	Model           string          `json:"model"`
@@ -59,8 +62,7 @@ func newSchemaFormat(name, schema string) json.RawMessage {
 func delimitTranscript(transcript string) string {
 	const suffixLength = 10
 	tag := "transcript-" + rand.Text()[:suffixLength]
-	// Servers tokenize "<|im_end|>" and "<end_of_turn>" in a message as the end of that message.
-	return fmt.Sprintf("<%s>\n%s\n</%s>", tag, strings.ReplaceAll(transcript, "<", "< "), tag)
+	return fmt.Sprintf("<%s>\n%s\n</%s>", tag, controlTokenEscaper.Replace(transcript), tag)
 }
 
 // complete returns the model's whole answer, without reasoning or a code fence.

@@ -164,6 +164,17 @@ func TestRealSpeechIsNeverRemoved(t *testing.T) {
 	}
 }
 
+func TestNumbersOfAdjacentSegmentsStaySeparate(t *testing.T) {
+	server := modeltest.StartServer(t, modeltest.Response{
+		Status: http.StatusOK, Body: `{"text":"","segments":[{"text":"单价28"},{"text":"50个起订,样品3."},{"text":"5天到"}]}`,
+	})
+
+	actual, err := transcribeWithServer(t, server, "zh")
+
+	require.NoError(t, err)
+	assert.Equal(t, "单价28 50个起订,样品3. 5天到", actual)
+}
+
 func TestOnlyInventedTextIsNoSpeech(t *testing.T) {
 	for _, segments := range [][]string{{"you"}, {"Thank you.", "Thank you."}, {"..."}, {"Продолжение следует..."}, {"以下是简体中文的语音记录"}} {
 		_, err := transcribeWithServer(t, startSegmentServer(t, segments...), "zh", "Yuehe")

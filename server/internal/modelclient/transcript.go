@@ -17,7 +17,8 @@ var hallucinationsJSON []byte
 var inventedSegmentKeys, inventedTranscriptKeys = loadHallucinationKeys()
 
 var (
-	trailingYearPattern = regexp.MustCompile(`(\D)(?:19|20)\d\d$`)
+	trailingYearPattern   = regexp.MustCompile(`(\D)(?:19|20)\d\d$`)
+	trailingNumberPattern = regexp.MustCompile(`\p{Nd}[.,]?$`)
 	// soundLabelPattern matches a caption such as "[BLANK_AUDIO]" or "(music)".
 	soundLabelPattern = regexp.MustCompile(`^\s*(?:\[[\pL\s_]*\]|\(\s*\pL+\s*\))\s*$`)
 )
@@ -53,8 +54,7 @@ func buildTranscript(segments []segment, prompt speechPrompt) string {
 	}
 	texts = collapseLoops(texts, maxLoopSegmentCount, minSegmentRepeatCount, buildComparisonKey)
 
-	// Segments carry their own leading space, and whisper.cpp may split one inside a word.
-	characters := collapseLoops([]rune(strings.Join(texts, "")), maxLoopPhraseLength, minPhraseRepeatCount, buildCharacterKey)
+	characters := collapseLoops([]rune(joinSegments(texts)), maxLoopPhraseLength, minPhraseRepeatCount, buildCharacterKey)
 	transcript := normalizeSpaces(string(characters))
 
 	isFiller := func(text string) bool {
@@ -66,6 +66,19 @@ func buildTranscript(segments []segment, prompt speechPrompt) string {
 		return ""
 	}
 	return transcript
+}
+
+// joinSegments adds no space, because segments carry their own and whisper.cpp may split one inside a
+// word. Chinese and Japanese segments carry none, so it does separate two numbers.
+func joinSegments(texts []string) string {
+	var joined strings.Builder
+	for index, text := range texts {
+		if index > 0 && trailingNumberPattern.MatchString(texts[index-1]) && strings.IndexFunc(text, unicode.IsDigit) == 0 {
+			joined.WriteByte(' ')
+		}
+		joined.WriteString(text)
+	}
+	return joined.String()
 }
 
 func isInvented(candidate segment, prompt speechPrompt) bool {

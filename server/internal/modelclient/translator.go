@@ -9,6 +9,9 @@ import (
 	"unicode"
 	"unicode/utf8"
 
+	bcp47 "golang.org/x/text/language"
+
+	"boothnote.app/server/internal/amount"
 	"boothnote.app/server/internal/config"
 	"boothnote.app/server/internal/language"
 	"boothnote.app/server/internal/model"
@@ -25,7 +28,11 @@ const (
 
 // englishMarkers are frequent in English and rare in other languages of the Latin script.
 var englishMarkers = strings.Fields(`the and they their them with have that this from are it you she there
-	would need should about price each piece pieces order booth`)
+	would need should about price each piece pieces order booth sample samples delivery lead days weeks free only`)
+
+// sharedWords occur in English and in other languages, so they identify neither.
+var sharedWords = strings.Fields(`a an at in is of on to for no per we was so minimum maximum carat carats
+	metre metres meter meters gram grams kilo kilos kg yard yards set sets cent cents`)
 
 // Translator is a model.Translator for a chat completion server.
 type Translator struct{ *client }
@@ -52,7 +59,7 @@ func (t *Translator) Translate(ctx context.Context, transcript, languageTag stri
 	if isIncomplete(translation, transcript) {
 		return "", fmt.Errorf("%w: translation of %d bytes has only %d", model.ErrInvalidOutput, len(transcript), len(translation))
 	}
-	if isMostlyNonLatin(translation) || isForeignCopy(translation, transcript) {
+	if isMostlyNonLatin(translation) || (usesLatinScript(source.Tag) && isForeignCopy(translation, transcript)) {
 		return "", fmt.Errorf("%w: translation is not English", model.ErrInvalidOutput)
 	}
 	return translation, nil
@@ -82,15 +89,22 @@ func isMostlyNonLatin(text string) bool {
 	return float64(nonLatinCount) > maxNonLatinShare*float64(letterCount)
 }
 
+// usesLatinScript reports whether an untranslated reply can pass isMostlyNonLatin. Serbian is
+// written in two scripts.
+func usesLatinScript(languageTag string) bool {
+	script, _ := bcp47.Make(languageTag).Script()
+	return script.String() == "Latn" || languageTag == "sr"
+}
+
 // isForeignCopy reports a translation that repeats the transcript's words without being English. A copy
 // alone is no fault: the speaker may have used English, or said only names and numbers.
 func isForeignCopy(translation, transcript string) bool {
 	const minWordCount, maxCopiedShare, minMarkerShare = 2, 0.7, 0.05
 	transcriptWords := map[string]bool{}
-	for _, word := range splitLowerCaseWords(transcript) {
+	for _, word := range listDistinctiveWords(transcript) {
 		transcriptWords[word] = true
 	}
-	words := splitLowerCaseWords(translation)
+	words := listDistinctiveWords(translation)
 	var copiedCount, markerCount float64
 	for _, word := range words {
 		if transcriptWords[word] {
@@ -104,8 +118,10 @@ func isForeignCopy(translation, transcript string) bool {
 	return wordCount >= minWordCount && copiedCount > maxCopiedShare*wordCount && markerCount < minMarkerShare*wordCount
 }
 
-// splitLowerCaseWords omits capitalized words, since a translation keeps names.
-func splitLowerCaseWords(text string) []string {
+// listDistinctiveWords omits capitalized words, since a translation keeps names, and currencies.
+func listDistinctiveWords(text string) []string {
 	words := strings.FieldsFunc(text, func(character rune) bool { return !unicode.IsLetter(character) })
-	return slices.DeleteFunc(words, func(word string) bool { return word != strings.ToLower(word) })
+	return slices.DeleteFunc(words, func(word string) bool {
+		return word != strings.ToLower(word) || slices.Contains(sharedWords, word) || amount.IsCurrency(word)
+	})
 }
