@@ -35,6 +35,18 @@ func TestFakeTranscriberStartsEachAccountAtTheFirstSample(t *testing.T) {
 	assert.Equal(t, slices.Repeat(expected, 2), actual)
 }
 
+func TestFakeTranscriberDoesNotCountSeededRecaps(t *testing.T) {
+	t.Parallel()
+	chain := startChain(t)
+	chain.Edit(apitest.Recaps, fake.SampleIDPrefix+"v01", apitest.Object{
+		"recordedAt": "2020-01-01T09:00:00Z", "dayKey": "2020-01-01", "durationSec": 10, "language": "hi",
+	})
+
+	recap := chain.processRecap(apitest.Object{"language": "hi"})
+
+	assert.Equal(t, []float64{28}, chain.listPrices(recap.ID))
+}
+
 func TestFakeExtractorReturnsInvalidJSONOnlyOnce(t *testing.T) {
 	t.Parallel()
 	chain := startChain(t)

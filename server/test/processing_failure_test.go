@@ -126,7 +126,7 @@ func TestExtractionInACodeFenceIsAcceptedOnTheFirstCall(t *testing.T) {
 
 // insertPastRuns records runCount finished runs of the user that started age ago.
 func (f *chainFixture) insertPastRuns(runCount int, age time.Duration) {
-	f.executeSQL(`
+	f.executeStatement(`
 		INSERT INTO processing_runs (user_id, record_kind, record_id, job_id, finished, created_at)
 		SELECT $1, 'recap', 'past', -number, true, now() - $3::interval FROM generate_series(1, $2) AS number`,
 		f.Session.User.ID, runCount, age)
@@ -154,7 +154,7 @@ func TestEditPastTheDailyLimitIsSavedAndRerunByRetry(t *testing.T) {
 	chain.Edit(apitest.Recaps, recapID, apitest.Object{"transcriptEnglish": "Ruby is 45 dollars per carat."})
 
 	assert.Equal(t, new("processing_limit"), chain.waitForOutcome(recapID, api.RecapStatusFailed).ErrorCode)
-	chain.executeSQL("UPDATE processing_runs SET created_at = created_at - interval '24 hours'")
+	chain.executeStatement("UPDATE processing_runs SET created_at = created_at - interval '24 hours'")
 	chain.requestProcessing(recapID)
 	chain.waitForOutcome(recapID, api.RecapStatusReady)
 	assert.Equal(t, []float64{45}, chain.listPrices(recapID))

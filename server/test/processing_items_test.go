@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"boothnote.app/server/internal/api"
+	"boothnote.app/server/internal/model"
 	"boothnote.app/server/test/apitest"
 )
 
@@ -152,4 +153,52 @@ func TestKeptHighlightLosesAQuoteThatTheTextNoLongerContains(t *testing.T) {
 	kept, _ := chain.listItems(recapID)
 	require.Len(t, kept, 1)
 	assert.Equal(t, []any{api.HighlightKindPrice, (*string)(nil)}, []any{kept[0].Kind, kept[0].SourceQuote})
+}
+
+func TestKeptHighlightIsVerifiedAgainstTheEditedText(t *testing.T) {
+	t.Parallel()
+	for name, testCase := range map[string]struct {
+		edit               apitest.Object
+		transcript         string
+		expectedQuote      *string
+		expectedIsVerified bool
+	}{
+		"reworded phrase":          {apitest.Object{"text": "Blue"}, "It is 28 dollars a carat.", new("28 dollars a carat"), true},
+		"amount no longer stated":  {apitest.Object{"text": "Blue"}, "It is 128 dollars per carat.", nil, false},
+		"amount typed by the user": {apitest.Object{"amount": 26}, "It is 128 dollars per carat.", nil, true},
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			chain := startChain(t)
+			recapID := chain.processRecap(nil).ID
+			highlights, _ := chain.listItems(recapID)
+			chain.Edit(apitest.Highlights, highlights[0].ID, testCase.edit)
+			chain.models.queueReplies(extracting, buildPriceReply(0))
+
+			chain.editAndWait(recapID, apitest.Object{"transcriptEnglish": testCase.transcript})
+
+			kept, _ := chain.listItems(recapID)
+			require.Len(t, kept, 1)
+			assert.Equal(t, testCase.expectedQuote, kept[0].SourceQuote)
+			assert.Equal(t, testCase.expectedIsVerified, kept[0].AmountVerified)
+		})
+	}
+}
+
+func TestOutdatedPriceIsUnverifiedAfterAFailedReextraction(t *testing.T) {
+	t.Parallel()
+	for _, field := range []string{"transcriptOriginal", "transcriptEnglish"} {
+		t.Run(field, func(t *testing.T) {
+			t.Parallel()
+			chain := startChain(t)
+			recapID := chain.processRecap(nil).ID
+			chain.models.queueReplies(extracting, failWith(model.ErrRefused))
+
+			chain.Edit(apitest.Recaps, recapID, apitest.Object{field: rubyTranscript})
+
+			chain.waitForOutcome(recapID, api.RecapStatusFailed)
+			highlights, _ := chain.listItems(recapID)
+			assert.False(t, highlights[0].AmountVerified)
+		})
+	}
 }

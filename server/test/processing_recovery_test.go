@@ -20,15 +20,15 @@ func useFrequentHeartbeats(options *app.Options) {
 
 // expireLeases has the effect of a minute passing after a crash.
 func (f *chainFixture) expireLeases() {
-	f.executeSQL("UPDATE processing_runs SET heartbeat_at = heartbeat_at - interval '1 minute'")
-	f.executeSQL("DELETE FROM river_leader")
+	f.executeStatement("UPDATE processing_runs SET heartbeat_at = heartbeat_at - interval '1 minute'")
+	f.executeStatement("DELETE FROM river_leader")
 }
 
 // simulateCrash leaves the database as a killed server does, with restartCount earlier restarts.
 func (f *chainFixture) simulateCrash(restartCount int) {
 	f.server.Stop()
-	f.executeSQL("UPDATE river_job SET state = 'running' WHERE id IN (SELECT job_id FROM processing_runs WHERE NOT finished)")
-	f.executeSQL("UPDATE processing_runs SET restart_count = $1", restartCount)
+	f.executeStatement("UPDATE river_job SET state = 'running' WHERE id IN (SELECT job_id FROM processing_runs WHERE NOT finished)")
+	f.executeStatement("UPDATE processing_runs SET restart_count = $1", restartCount)
 	f.expireLeases()
 }
 
@@ -75,7 +75,7 @@ func TestJobWaitingForAWorkerIsNotCountedAsCrashed(t *testing.T) {
 	chain := startChain(t)
 	recapID, _ := chain.startHeldRecap(translating, "")
 	chain.server.Stop()
-	chain.executeSQL("UPDATE river_queue SET paused_at = now() WHERE name = 'recaps'")
+	chain.executeStatement("UPDATE river_queue SET paused_at = now() WHERE name = 'recaps'")
 	chain.expireLeases()
 
 	chain.restartServer()
@@ -86,6 +86,19 @@ func TestJobWaitingForAWorkerIsNotCountedAsCrashed(t *testing.T) {
 	})
 	assert.Zero(t, chain.queryCount("SELECT sum(restart_count) FROM processing_runs"))
 	assert.Equal(t, translating, chain.getRecap(recapID).Status)
+}
+
+func TestRestartedJobContinuesAfterTheStalledJobFinishesItsStep(t *testing.T) {
+	t.Parallel()
+	chain := startChain(t)
+	recapID, release := chain.startHeldRecap(translating, "Discarded.")
+	chain.executeStatement("UPDATE recaps SET status = 'extracting', transcript_english = $1", rubyTranscript)
+
+	release()
+
+	chain.waitForRunsToFinish()
+	assert.Equal(t, api.RecapStatusReady, chain.getRecap(recapID).Status)
+	assert.Equal(t, []float64{45}, chain.listPrices(recapID))
 }
 
 func TestHeartbeatIsNotASyncedChange(t *testing.T) {

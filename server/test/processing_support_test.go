@@ -213,7 +213,7 @@ func (f *chainFixture) queryCount(query string) int {
 	return count
 }
 
-func (f *chainFixture) executeSQL(statement string, arguments ...any) {
+func (f *chainFixture) executeStatement(statement string, arguments ...any) {
 	f.t.Helper()
 	_, err := f.server.Database.Pool.Exec(f.t.Context(), statement, arguments...)
 	require.NoError(f.t, err)

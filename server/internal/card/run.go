@@ -19,7 +19,7 @@ func (s *Service) ProcessRun(ctx context.Context, run runner.Run) error {
 	if err != nil {
 		return err
 	}
-	fields, err := runner.CallModel(ctx, s.limiter, func(ctx context.Context) (model.CardFields, error) {
+	fields, err := runner.CallModel(ctx, s.limiter, run.UserID, func(ctx context.Context) (model.CardFields, error) {
 		image, err := s.store.ReadFile(card.UserID, *card.ImageRemoteKey)
 		if err != nil {
 			return model.CardFields{}, fmt.Errorf("read image: %w", err)

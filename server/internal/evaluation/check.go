@@ -58,7 +58,7 @@ func CheckModels(ctx context.Context, models Models, settings config.Processing,
 }
 
 func (m Models) checkSpeech(ctx context.Context, limiter *runner.Limiter) (string, error) {
-	transcript, err := runner.CallModel(ctx, limiter, func(ctx context.Context) (string, error) {
+	transcript, err := runner.CallModel(ctx, limiter, noUserID, func(ctx context.Context) (string, error) {
 		return m.Transcriber.Transcribe(ctx, model.Speech{Audio: samples.SpeechAudio, FileName: "sample.aac", Language: language.English})
 	})
 	return fmt.Sprintf("heard %q", transcript), err
@@ -66,7 +66,7 @@ func (m Models) checkSpeech(ctx context.Context, limiter *runner.Limiter) (strin
 
 // checkTranslation uses German because its separators are the reverse of English ones.
 func (m Models) checkTranslation(ctx context.Context, limiter *runner.Limiter) (string, error) {
-	translation, err := runner.CallModel(ctx, limiter, func(ctx context.Context) (string, error) {
+	translation, err := runner.CallModel(ctx, limiter, noUserID, func(ctx context.Context) (string, error) {
 		return m.Translator.Translate(ctx, "Die Pumpe kostet 1.250 Euro, das Ventil 2,50 Euro.", "de")
 	})
 	if err != nil {
@@ -97,7 +97,7 @@ func (m Models) checkExtraction(ctx context.Context, limiter *runner.Limiter) (s
 
 // checkVision compares a field because Ollama answers with status 200 when its model ignores the image.
 func (m Models) checkVision(ctx context.Context, limiter *runner.Limiter) (string, error) {
-	actual, err := runner.CallModel(ctx, limiter, func(ctx context.Context) (model.CardFields, error) {
+	actual, err := runner.CallModel(ctx, limiter, noUserID, func(ctx context.Context) (model.CardFields, error) {
 		return m.CardReader.ReadCard(ctx, samples.CardImage)
 	})
 	if err != nil {

@@ -15,6 +15,9 @@ import (
 	"boothnote.app/server/internal/samples"
 )
 
+// noUserID is the account of a sample's model call.
+const noUserID = ""
+
 // Score counts the amounts of one kind. An amount is correct if it equals an expected one exactly.
 type Score struct {
 	CorrectCount, ExtractedCount, ExpectedCount int
@@ -53,12 +56,8 @@ func Evaluate(
 }
 
 func extractResult(ctx context.Context, extractor model.Extractor, limiter *runner.Limiter, transcript string) (extraction.Result, error) {
-	return runner.CallModel(ctx, limiter, func(ctx context.Context) (extraction.Result, error) {
-		reply, err := extractor.Extract(ctx, transcript)
-		if err != nil {
-			return extraction.Result{}, err
-		}
-		return extraction.Parse(reply)
+	return runner.CallModel(ctx, limiter, noUserID, func(ctx context.Context) (extraction.Result, error) {
+		return extraction.Extract(ctx, extractor, transcript)
 	})
 }
 

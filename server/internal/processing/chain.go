@@ -45,7 +45,8 @@ func (s *Service) performStep(ctx context.Context, run runner.Run, recap postgre
 			return err
 		}
 		if recap.Status != step {
-			return runner.ErrRunObsolete
+			// The stalled job that this one replaced has finished the step, and stops at its next heartbeat.
+			return nil
 		}
 		if err := apply(tx, &recap); err != nil {
 			return err

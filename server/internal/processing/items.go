@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"slices"
-	"strings"
 
 	"boothnote.app/server/internal/extraction"
 	"boothnote.app/server/internal/postgres"
@@ -45,22 +44,17 @@ func saveHighlights(ctx context.Context, tx postgres.UserTx, recap postgres.Reca
 		return slices.Index(kindOrder, extraction.Kind(left.row.Kind)) - slices.Index(kindOrder, extraction.Kind(right.row.Kind))
 	})
 
+	var upserts []postgres.UpsertExtractedHighlightParams
 	for position, item := range items {
 		row := item.row
-		if !strings.Contains(getText(recap.TranscriptEnglish), getText(row.SourceQuote)) {
-			row.SourceQuote = nil // The user's highlight quoted an earlier version of the text.
-		}
-		err := tx.UpsertExtractedHighlight(ctx, postgres.UpsertExtractedHighlightParams{
+		upserts = append(upserts, postgres.UpsertExtractedHighlightParams{
 			UserID: tx.UserID, ID: item.id, RecapID: recap.ID, Position: position,
 			Kind: row.Kind, Text: row.Text, Amount: row.Amount, Currency: row.Currency, Unit: row.Unit,
 			SourceQuote: row.SourceQuote, AmountVerified: row.AmountVerified,
 			ExtractionHash: &item.hash, UpdatedAt: recap.UpdatedAt, ChangedAt: tx.ChangedAt,
 		})
-		if err != nil {
-			return err
-		}
 	}
-	return nil
+	return tx.UpsertExtractedHighlight(ctx, upserts).Close()
 }
 
 func saveActionItems(ctx context.Context, tx postgres.UserTx, recap postgres.Recap, extracted []extraction.Action) error {
@@ -76,15 +70,13 @@ func saveActionItems(ctx context.Context, tx postgres.UserTx, recap postgres.Rec
 		return itemState{row.ID, getText(row.ExtractionHash), buildItemKey(actionItemKind, row.Text, nil), row.UserTouched, row.Deleted}
 	})
 
+	var upserts []postgres.UpsertExtractedActionItemParams
 	for position, item := range items {
-		err := tx.UpsertExtractedActionItem(ctx, postgres.UpsertExtractedActionItemParams{
+		upserts = append(upserts, postgres.UpsertExtractedActionItemParams{
 			UserID: tx.UserID, ID: item.id, RecapID: recap.ID, Position: position,
 			Text: item.row.Text, DueHint: item.row.DueHint,
 			ExtractionHash: &item.hash, UpdatedAt: recap.UpdatedAt, ChangedAt: tx.ChangedAt,
 		})
-		if err != nil {
-			return err
-		}
 	}
-	return nil
+	return tx.UpsertExtractedActionItem(ctx, upserts).Close()
 }

@@ -38,6 +38,8 @@ func (s *Service) RerunAfterEdit(ctx context.Context, tx postgres.UserTx, before
 	}
 	if !isEnglishChanged {
 		recap.TranscriptEnglishEdited = false
+	} else if err := reverifyHighlights(ctx, tx, recap); err != nil {
+		return err
 	}
 
 	firstStep := statusOrder[min(slices.Index(statusOrder, editedStep), slices.Index(statusOrder, getFirstUnfinishedStep(recap)))]

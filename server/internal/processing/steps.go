@@ -24,13 +24,17 @@ func (s *Service) produceOutput(ctx context.Context, recap postgres.Recap) (appl
 			return nil
 		}, err
 	case recap.Status == statusTranslating && !recap.TranscriptEnglishEdited:
-		translation, err := s.translateTranscript(ctx, getText(recap.TranscriptOriginal), recap.Language)
-		return func(_ postgres.UserTx, current *postgres.Recap) error {
+		translation, err := s.translateTranscript(ctx, recap)
+		return func(tx postgres.UserTx, current *postgres.Recap) error {
+			isFirstTranslation := current.TranscriptEnglish == nil
 			current.TranscriptEnglish = validate.NilIfEmpty(translation)
-			return nil
+			if isFirstTranslation {
+				return nil
+			}
+			return reverifyHighlights(ctx, tx, *current)
 		}, err
 	case recap.Status == statusExtracting:
-		result, err := s.extractItems(ctx, getText(recap.TranscriptEnglish))
+		result, err := s.extractItems(ctx, recap)
 		return func(tx postgres.UserTx, current *postgres.Recap) error {
 			current.VendorName = cmp.Or(current.VendorName, result.VendorName)
 			return saveItems(ctx, tx, *current, result)
@@ -47,7 +51,7 @@ func (s *Service) transcribeAudio(ctx context.Context, recap postgres.Recap) (st
 			speech.SpellingHints = append(speech.SpellingHints, *name)
 		}
 	}
-	return runner.CallModel(ctx, s.speechLimiter, func(ctx context.Context) (string, error) {
+	return runner.CallModel(ctx, s.speechLimiter, recap.UserID, func(ctx context.Context) (string, error) {
 		// The file is read here so that a job holds no audio while it waits for a slot.
 		audio, err := s.store.ReadFile(recap.UserID, speech.FileName)
 		if err != nil {
@@ -62,12 +66,13 @@ func (s *Service) transcribeAudio(ctx context.Context, recap postgres.Recap) (st
 	})
 }
 
-func (s *Service) translateTranscript(ctx context.Context, transcript, languageTag string) (string, error) {
-	if source, _ := language.Resolve(languageTag); source.Tag == language.English || transcript == "" {
+func (s *Service) translateTranscript(ctx context.Context, recap postgres.Recap) (string, error) {
+	transcript := getText(recap.TranscriptOriginal)
+	if source, _ := language.Resolve(recap.Language); source.Tag == language.English || transcript == "" {
 		return transcript, nil
 	}
-	return runner.CallModel(ctx, s.chatLimiter, func(ctx context.Context) (string, error) {
-		translation, err := s.models.Translator.Translate(ctx, transcript, languageTag)
+	return runner.CallModel(ctx, s.chatLimiter, recap.UserID, func(ctx context.Context) (string, error) {
+		translation, err := s.models.Translator.Translate(ctx, transcript, recap.Language)
 		if err != nil {
 			return "", err
 		}
@@ -75,22 +80,14 @@ func (s *Service) translateTranscript(ctx context.Context, transcript, languageT
 	})
 }
 
-func (s *Service) extractItems(ctx context.Context, transcriptEnglish string) (extraction.Result, error) {
+func (s *Service) extractItems(ctx context.Context, recap postgres.Recap) (extraction.Result, error) {
+	transcriptEnglish := getText(recap.TranscriptEnglish)
 	if transcriptEnglish == "" {
 		return extraction.Result{}, nil
 	}
-	result, err := runner.CallModel(ctx, s.chatLimiter, func(ctx context.Context) (extraction.Result, error) {
-		reply, err := s.models.Extractor.Extract(ctx, transcriptEnglish)
-		if err != nil {
-			return extraction.Result{}, err
-		}
-		return extraction.Parse(reply)
+	return runner.CallModel(ctx, s.chatLimiter, recap.UserID, func(ctx context.Context) (extraction.Result, error) {
+		return extraction.Extract(ctx, s.models.Extractor, transcriptEnglish)
 	})
-	if err != nil {
-		return result, err
-	}
-	result.Highlights = extraction.VerifyAmounts(result.Highlights, transcriptEnglish)
-	return result, nil
 }
 
 // cleanTranscript returns emptyErr if no text remains.

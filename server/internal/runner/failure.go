@@ -35,14 +35,14 @@ func (e *modelError) Unwrap() error { return e.cause }
 
 func classifyFailure(err error) FailureCode {
 	switch {
+	case errors.Is(err, model.ErrUnavailable): // First, because a connect timeout is also a deadline.
+		return FailureModelUnavailable
 	case errors.Is(err, context.DeadlineExceeded):
 		return FailureTimeout
 	case errors.Is(err, model.ErrNoSpeech):
 		return FailureNoSpeech
 	case errors.Is(err, model.ErrInvalidInput):
 		return FailureInvalidInput
-	case errors.Is(err, model.ErrUnavailable):
-		return FailureModelUnavailable
 	case errors.Is(err, model.ErrRefused):
 		return FailureModelRefused
 	case errors.Is(err, model.ErrInvalidOutput):

@@ -77,7 +77,7 @@ func (r *Runner) rescueRun(ctx context.Context, row postgres.ProcessingRun) erro
 	}
 	r.describeRun(row).Logger.WarnContext(ctx, "restarting run with a stale heartbeat", "restartCount", row.RestartCount+1)
 	return r.database.Write(ctx, func(tx postgres.Tx) error {
-		jobID, err := r.insertJob(ctx, tx.Pgx, row.UserID, RecordKind(row.RecordKind))
+		jobID, err := r.insertJob(ctx, tx.Pgx, row.UserID, RecordKind(row.RecordKind), river.PriorityDefault)
 		if err != nil {
 			return err
 		}

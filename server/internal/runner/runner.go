@@ -6,6 +6,7 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
+	"slices"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -83,10 +84,18 @@ func (r *Runner) RegisterHandler(kind RecordKind, handler Handler) {
 // StartRun enqueues a run and returns its ID, which the caller stores as the record's run_id in tx.
 // Past the account's limit it returns an *apperror.Error with the code ProcessingLimit.
 func (r *Runner) StartRun(ctx context.Context, tx postgres.UserTx, kind RecordKind, recordID string) (int, error) {
-	if err := checkRunLimit(ctx, tx); err != nil {
-		return 0, err
+	recent, err := tx.CountRecentRuns(ctx, tx.UserID, time.Now().Add(-limitWindow))
+	if err != nil {
+		return 0, fmt.Errorf("count runs of user %s: %w", tx.UserID, err)
 	}
-	jobID, err := r.insertJob(ctx, tx.Pgx, tx.UserID, kind)
+	if recent.RunCount >= MaxRunsPerWindow {
+		return 0, &apperror.Error{
+			Code:    apperror.ProcessingLimit,
+			Message: "You’ve reached the limit of 1,000 recaps, cards and corrections in 24 hours. Everything is saved. Try again later.",
+			RetryAt: recent.OldestCreatedAt.Add(limitWindow),
+		}
+	}
+	jobID, err := r.insertJob(ctx, tx.Pgx, tx.UserID, kind, selectPriority(recent.UnfinishedCount))
 	if err != nil {
 		return 0, err
 	}
@@ -95,28 +104,17 @@ func (r *Runner) StartRun(ctx context.Context, tx postgres.UserTx, kind RecordKi
 	})
 }
 
-func checkRunLimit(ctx context.Context, tx postgres.UserTx) error {
-	oldestCountedAt, err := tx.GetRecentRunTime(ctx, tx.UserID, MaxRunsPerWindow-1)
-	if postgres.IsNotFound(err) {
-		return nil
-	}
-	if err != nil {
-		return fmt.Errorf("count runs of user %s: %w", tx.UserID, err)
-	}
-	retryAt := oldestCountedAt.Add(limitWindow)
-	if retryAt.Before(time.Now()) {
-		return nil
-	}
-	return &apperror.Error{
-		Code:    apperror.ProcessingLimit,
-		Message: "You’ve reached the limit of 1,000 recaps, cards and corrections in 24 hours. Everything is saved. Try again later.",
-		RetryAt: retryAt,
-	}
+// selectPriority returns a River priority from 1 (fetched first) to 4. It falls as an account's
+// backlog grows, so that other accounts' jobs get the next free worker.
+func selectPriority(unfinishedCount int) int {
+	thresholdCount, _ := slices.BinarySearch([]int{10, 50, 200}, unfinishedCount)
+	return river.PriorityDefault + thresholdCount
 }
 
-func (r *Runner) insertJob(ctx context.Context, tx pgx.Tx, userID string, kind RecordKind) (int64, error) {
+func (r *Runner) insertJob(ctx context.Context, tx pgx.Tx, userID string, kind RecordKind, priority int) (int64, error) {
 	// River makes one attempt, because the rescue job counts and performs every restart.
-	result, err := r.jobs.InsertTx(ctx, tx, runArgs{UserID: userID}, &river.InsertOpts{Queue: queueByRecordKind[kind], MaxAttempts: 1})
+	options := &river.InsertOpts{Queue: queueByRecordKind[kind], Priority: priority, MaxAttempts: 1}
+	result, err := r.jobs.InsertTx(ctx, tx, runArgs{UserID: userID}, options)
 	if err != nil {
 		return 0, fmt.Errorf("insert %s job: %w", kind, err)
 	}

@@ -11,8 +11,8 @@ import (
 	"boothnote.app/server/internal/postgres"
 )
 
-// ErrRunObsolete reports that a run's record was deleted, has a later run, or was advanced by
-// another job.
+// ErrRunObsolete reports that a run's record was deleted, has a later run, or is already ready
+// or failed.
 var ErrRunObsolete = errors.New("run is no longer current")
 
 // runArgs names no run, because the run's row names its job.

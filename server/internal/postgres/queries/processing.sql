@@ -16,7 +16,7 @@ ORDER BY removed_by_extraction, position, id;
 SELECT * FROM action_items WHERE user_id = $1 AND recap_id = $2
 ORDER BY removed_by_extraction, position, id;
 
--- name: UpsertExtractedHighlight :exec
+-- name: UpsertExtractedHighlight :batchexec
 INSERT INTO highlights (
     user_id, id, recap_id, position, kind, text, amount, currency, unit, source_quote,
     amount_verified, extraction_hash, updated_at, changed_at)
@@ -27,7 +27,11 @@ SET position = excluded.position, text = excluded.text, currency = excluded.curr
     amount_verified = excluded.amount_verified, deleted = false, removed_by_extraction = false,
     changed_at = excluded.changed_at;
 
--- name: UpsertExtractedActionItem :exec
+-- name: UpdateHighlightVerification :batchexec
+UPDATE highlights SET source_quote = $3, amount_verified = $4, changed_at = $5
+WHERE user_id = $1 AND id = $2;
+
+-- name: UpsertExtractedActionItem :batchexec
 INSERT INTO action_items (
     user_id, id, recap_id, position, text, due_hint, extraction_hash, updated_at, changed_at)
 VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)

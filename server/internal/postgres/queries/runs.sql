@@ -3,11 +3,12 @@ INSERT INTO processing_runs (user_id, record_kind, record_id, job_id)
 VALUES ($1, $2, $3, $4)
 RETURNING id;
 
--- name: GetRecentRunTime :one
-SELECT created_at FROM processing_runs
-WHERE user_id = $1
-ORDER BY created_at DESC
-LIMIT 1 OFFSET $2;
+-- name: CountRecentRuns :one
+SELECT count(*)::integer AS run_count,
+       (count(*) FILTER (WHERE NOT finished))::integer AS unfinished_count,
+       coalesce(min(created_at), now())::timestamptz AS oldest_created_at
+FROM processing_runs
+WHERE user_id = $1 AND created_at > $2;
 
 -- Returns no row if the job lost the run, or the record was deleted or has a later run.
 -- name: RefreshRunHeartbeat :one
