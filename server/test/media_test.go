@@ -165,7 +165,7 @@ func TestMalformedMediaKeyIsRefused(t *testing.T) {
 	_, client := startParallelTest(t)
 	client.CreateRecap(apitest.Object{"id": "r1"})
 
-	for _, key := range []string{"..%2Fr1.aac", "%2Fr1.aac", "a%5Cr1.aac", "r1%00.aac", "r1.aac%00", "r1", ".aac", "r1.wav", "r1.aac.partial"} {
+	for _, key := range []string{"..%2Fr1.aac", "%2Fr1.aac", "../r1.aac", "a/r1.aac", "a%5Cr1.aac", "r1%00.aac", "r1.aac%00", "r1", ".aac", "r1.wav", "r1.aac.partial"} {
 		client.Upload(key, samples.SpeechAudio).RequireError(http.StatusBadRequest, apperror.InvalidRequest)
 		client.Get("/media/"+key).RequireError(http.StatusBadRequest, apperror.InvalidRequest)
 	}

@@ -1,6 +1,7 @@
 package test
 
 import (
+	"math"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -107,4 +108,12 @@ func TestUserDeletionOfItemRemovedByExtractionIsFinal(t *testing.T) {
 	actual := pushHighlightChange(client, apitest.BuildChange(id, apitest.Object{"amount": 30}))
 
 	assert.True(t, actual.Record.Deleted)
+}
+
+func TestNegativeZeroAmountIsStoredAsZero(t *testing.T) {
+	_, client := startParallelTest(t)
+
+	actual := pushHighlightChange(client, buildHighlightChange(client.CreateRecap(nil), apitest.Object{"amount": math.Copysign(0, -1)}))
+
+	assert.False(t, math.Signbit(*actual.Record.Amount))
 }

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"encoding/json"
+	"math"
 	"regexp"
 	"strings"
 	"time"
@@ -112,7 +113,7 @@ func setAmount(target **float64, value nullable.Nullable[float64]) error {
 	case value.MustGet() < 0:
 		return validate.Errorf("amount must not be negative.")
 	default:
-		*target = new(value.MustGet())
+		*target = new(math.Abs(value.MustGet())) // Abs turns -0 into 0.
 	}
 	return nil
 }

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"net/netip"
+	"net/url"
 	"reflect"
 	"strconv"
 	"strings"
@@ -75,13 +76,31 @@ func (s *Secret) UnmarshalText(text []byte) error {
 // Load reads Server, or one of its groups, from the environment. Its error names every variable
 // that is missing or invalid.
 func Load[T any]() (T, error) {
-	settings, err := env.ParseAsWithOptions[T](env.Options{FuncMap: map[reflect.Type]env.ParserFunc{
-		reflect.TypeFor[int]():           func(text string) (any, error) { return requirePositive(strconv.Atoi(text)) },
-		reflect.TypeFor[time.Duration](): func(text string) (any, error) { return requirePositive(time.ParseDuration(text)) },
-	}})
+	var urlErrors []error
+	settings, err := env.ParseAsWithOptions[T](env.Options{
+		FuncMap: map[reflect.Type]env.ParserFunc{
+			reflect.TypeFor[int]():           func(text string) (any, error) { return requirePositive(strconv.Atoi(text)) },
+			reflect.TypeFor[time.Duration](): func(text string) (any, error) { return requirePositive(time.ParseDuration(text)) },
+		},
+		OnSet: func(name string, value any, _ bool) {
+			if strings.HasSuffix(name, "_BASE_URL") && !isHTTPURL(fmt.Sprint(value)) {
+				urlErrors = append(urlErrors, fmt.Errorf("%s is invalid: it must be an http:// or https:// address", name))
+			}
+		},
+	})
+	return settings, errors.Join(append(urlErrors, describeErrors[T](err))...)
+}
+
+func isHTTPURL(text string) bool {
+	address, err := url.Parse(text)
+	return err == nil && address.Host != "" && (address.Scheme == "http" || address.Scheme == "https")
+}
+
+// describeErrors rewrites the errors of package env in terms of variable names.
+func describeErrors[T any](err error) error {
 	aggregate, ok := errors.AsType[env.AggregateError](err)
 	if !ok {
-		return settings, err
+		return err
 	}
 	var missingNames []string
 	var problems []error
@@ -97,7 +116,7 @@ func Load[T any]() (T, error) {
 	if len(missingNames) > 0 {
 		problems = append(problems, fmt.Errorf("missing environment variables: %s", strings.Join(missingNames, ", ")))
 	}
-	return settings, errors.Join(problems...)
+	return errors.Join(problems...)
 }
 
 // findVariableName returns the variable of a struct field, because a ParseError names only the

@@ -69,9 +69,11 @@ func (h *Handlers) writeRequestError(w http.ResponseWriter, r *http.Request, err
 		h.writeError(w, r, err)
 		return
 	}
-	message := "The request's parameters or JSON body are malformed."
+	message := "The request body must be a JSON object."
 	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok && typeError.Field != "" {
 		message = typeError.Field + " has the wrong type."
+	} else if parameterError, ok := errors.AsType[*api.InvalidParamFormatError](err); ok {
+		message = parameterError.ParamName + " is malformed or repeated."
 	}
 	h.writeError(w, r, apperror.New(apperror.InvalidRequest, message))
 }

@@ -52,5 +52,5 @@ func NewRouter(handlers *Handlers) http.Handler {
 		// The last entry runs first.
 		Middlewares: []api.MiddlewareFunc{handlers.storeClientAddress, handlers.authenticate, limitRequest, compressJSON},
 	})
-	return handlers.recoverPanic(mux)
+	return handlers.recoverPanic(handlers.refuseMediaPath(mux))
 }

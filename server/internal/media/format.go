@@ -17,6 +17,9 @@ import (
 
 const maxImageMegapixels = 40
 
+// ErrInvalidKey reports a malformed media key.
+var ErrInvalidKey = validate.Errorf("key must be a record ID followed by .aac, .m4a, .mp4, .jpg, .jpeg or .png.")
+
 // Kind tells a recap's audio from a card's image.
 type Kind string
 
@@ -52,7 +55,7 @@ func parseKey(key string) (recordID string, keyFormat format, err error) {
 	recordID, extension, _ := strings.Cut(key, ".")
 	keyFormat, isKnown := formatByExtension[extension]
 	if !isKnown || validate.ID("key", recordID) != nil {
-		return "", format{}, validate.Errorf("key must be a record ID followed by .aac, .m4a, .mp4, .jpg, .jpeg or .png.")
+		return "", format{}, ErrInvalidKey
 	}
 	return recordID, keyFormat, nil
 }

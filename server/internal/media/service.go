@@ -11,6 +11,8 @@ import (
 	"boothnote.app/server/internal/postgres"
 )
 
+var errRecordNotFound = apperror.New(apperror.NotFound, "The recap or card of this file was not found. Sync it first.")
+
 // Service ties stored files to the recaps and cards that own them.
 type Service struct {
 	database *postgres.Database
@@ -93,7 +95,7 @@ func getStoredKey(ctx context.Context, queries *postgres.Queries, userID string,
 func checkRecord(isDeleted bool, queryError error) error {
 	switch {
 	case postgres.IsNotFound(queryError):
-		return apperror.ErrNotFound
+		return errRecordNotFound
 	case isDeleted:
 		return apperror.ErrRecordDeleted
 	default:
