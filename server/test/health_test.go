@@ -1,14 +1,18 @@
 package test
 
 import (
+	"log/slog"
 	"net/http"
+	"net/http/httptest"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 
 	"boothnote.app/server/internal/api"
 	"boothnote.app/server/internal/apperror"
+	"boothnote.app/server/internal/httpapi"
 	"boothnote.app/server/test/apitest"
+	"boothnote.app/server/test/testdb"
 )
 
 func TestHealthCheckSucceedsWithoutToken(t *testing.T) {
@@ -27,8 +31,11 @@ func TestReachabilityProbeSucceedsWithoutToken(t *testing.T) {
 
 func TestHealthCheckFailsWithoutDatabase(t *testing.T) {
 	t.Parallel()
-	server := apitest.StartServer(t)
-	server.Database.Pool.Close()
+	// The API runs without its job workers, which take seconds to stop on a closed pool.
+	database := testdb.Open(t, testdb.AcquireForTest(t))
+	database.Pool.Close()
+	server := httptest.NewServer(httpapi.NewRouter(&httpapi.Handlers{Database: database, Logger: slog.New(slog.DiscardHandler)}))
+	defer server.Close()
 
-	server.NewClient().Get("/healthz").RequireError(http.StatusServiceUnavailable, apperror.Unavailable)
+	apitest.ConnectTo(t, server.URL).NewClient().Get("/healthz").RequireError(http.StatusServiceUnavailable, apperror.Unavailable)
 }

@@ -1,15 +1,13 @@
 package apitest
 
 import (
-	"bytes"
-	"io"
+	"cmp"
+	"encoding/json"
+	"fmt"
 	"net/http"
-	"strings"
 	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
-	"github.com/getkin/kin-openapi/openapi3filter"
-	"github.com/getkin/kin-openapi/routers"
 
 	"boothnote.app/server"
 )
@@ -26,22 +24,30 @@ func validateResponse(request *http.Request, response Response) error {
 	if err != nil {
 		return err
 	}
-	operation := findOperation(spec, request)
-	if operation == nil {
-		failure := spec.Components.Responses["Failure"].Value
-		operation = &openapi3.Operation{Responses: openapi3.NewResponses(openapi3.WithName("default", failure))}
+	declared := spec.Components.Responses["Failure"]
+	if operation := findOperation(spec, request); operation != nil {
+		declared = cmp.Or(operation.Responses.Status(response.Status), operation.Responses.Default())
 	}
-	isFile := response.Status == http.StatusOK && !strings.HasPrefix(response.Header.Get("Content-Type"), "application/json")
-	return openapi3filter.ValidateResponse(request.Context(), &openapi3filter.ResponseValidationInput{
-		RequestValidationInput: &openapi3filter.RequestValidationInput{
-			Request: request,
-			Route:   &routers.Route{Spec: spec, Operation: operation},
-		},
-		Status:  response.Status,
-		Header:  response.Header,
-		Body:    io.NopCloser(bytes.NewReader(response.Body)),
-		Options: &openapi3filter.Options{IncludeResponseStatus: true, ExcludeResponseBody: isFile},
-	})
+	if declared == nil {
+		return fmt.Errorf("status %d is not declared", response.Status)
+	}
+	if len(declared.Value.Content) == 0 {
+		return nil
+	}
+	contentType := response.Header.Get("Content-Type")
+	mediaType := declared.Value.Content.Get(contentType)
+	if mediaType == nil {
+		return fmt.Errorf("content type %q is not declared for status %d", contentType, response.Status)
+	}
+	if contentType != "application/json" {
+		return nil
+	}
+	var body any
+	if err := json.Unmarshal(response.Body, &body); err != nil {
+		return err
+	}
+	// openapi3filter.ValidateResponse would compile the schema again for every response.
+	return mediaType.Schema.Value.VisitJSON(body)
 }
 
 func findOperation(spec *openapi3.T, request *http.Request) *openapi3.Operation {

@@ -34,17 +34,24 @@ var idleDatabases = make(chan Database, maxDatabaseCount)
 func AcquireForTest(t *testing.T) string {
 	t.Helper()
 	acquireSemaphore(t)
+	var database Database
 	select {
-	case database := <-idleDatabases:
-		t.Cleanup(func() { releaseDatabase(t, database) })
-		return database.URL
+	case database = <-idleDatabases:
 	default:
-		database, err := Create(t.Context())
-		require.NoError(t, err)
-		t.Cleanup(func() { releaseDatabase(t, database) })
-		require.NoError(t, Open(t, database.URL).Migrate(t.Context()))
-		return database.URL
+		database = createMigrated(t)
 	}
+	t.Cleanup(func() { releaseDatabase(t, database) })
+	return database.URL
+}
+
+func createMigrated(t *testing.T) Database {
+	t.Helper()
+	database, err := Create(t.Context())
+	require.NoError(t, err)
+	opened := Open(t, database.URL)
+	defer opened.Pool.Close()
+	require.NoError(t, opened.Migrate(t.Context()))
+	return database
 }
 
 // DropIdle drops the databases that AcquireForTest keeps for reuse.
