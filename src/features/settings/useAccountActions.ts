@@ -92,3 +92,16 @@ export function useAccountDeletion(): AccountAction {
     confirmLabel: t('common:delete'),
   })
 }
+
+/** The only way to remove the copy of an account that was deleted from another phone. */
+export function useExpiredAccountErasure(): AccountAction {
+  const { t } = useTranslation('auth')
+  const session = useSession()
+  return useAction(() => session.eraseExpiredAccount(), {
+    icon: 'trash-2',
+    tone: 'danger',
+    title: t('erase.title'),
+    message: t('erase.message'),
+    confirmLabel: t('erase.confirm'),
+  })
+}

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { describe, expect, it } from 'vitest'
 
+import { listStoredKeys } from '@test/accountHelpers'
+import { buildRecap } from '@test/builders'
 import { buildFailure, createFakeDevice, TEST_CREDENTIALS } from '@test/fakes'
 import { renderApp } from '@test/renderApp'
 
@@ -116,6 +118,17 @@ describe('sign-in', () => {
     await screen.findByText('Please sign in again')
 
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL)
+  })
+
+  it('erases the copy of an expired session after confirmation', async () => {
+    const recaps = [buildRecap()]
+    const { api, device } = await renderApp({ recaps, isOnline: true })
+    await act(() => api.expireSession())
+
+    await pressButton('Erase from this phone')
+    await pressButton('Erase')
+
+    await waitFor(() => expect(listStoredKeys(device)).toEqual([]))
   })
 })
 

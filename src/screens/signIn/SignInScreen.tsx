@@ -1,12 +1,13 @@
 import { useRef } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import {
   Banner,
   Button,
   Footer,
+  FormScrollView,
   Screen,
   TextButton,
   TextField,
@@ -15,6 +16,7 @@ import type { InputHandle } from '@/components'
 import { EMAIL_INPUT_PROPS } from '@/features/auth/emailInputProps'
 import { PasswordField } from '@/features/auth/PasswordField'
 import { useSignInForm } from '@/features/auth/useSignInForm'
+import { useExpiredAccountErasure } from '@/features/settings/useAccountActions'
 import { useFailureText } from '@/i18n'
 import { useSessionState } from '@/services/hooks'
 import { spacing } from '@/theme'
@@ -29,6 +31,7 @@ export function SignInScreen(): ReactElement {
     sessionState.phase === 'signedOut' ? sessionState.expiredSessionEmail : null
   const { form, mode, pendingAction, failure, submit, selectMode } =
     useSignInForm(expiredEmail ?? '')
+  const erasure = useExpiredAccountErasure()
   const emailInput = useRef<InputHandle>(null)
   const passwordInput = useRef<InputHandle>(null)
 
@@ -46,11 +49,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen edges={['bottom']}>
-      <ScrollView
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <FormScrollView bounces={false} contentContainerStyle={styles.content}>
         <SignInHeader />
         <View style={styles.form}>
           {failure && (
@@ -65,6 +64,7 @@ export function SignInScreen(): ReactElement {
               icon="clock"
               title={t('expired.title')}
               message={t('expired.message')}
+              action={{ label: t('erase.action'), onPress: erasure.run }}
             />
           )}
           <TextField
@@ -123,7 +123,7 @@ export function SignInScreen(): ReactElement {
             />
           )}
         </Footer>
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   )
 }
