@@ -42,7 +42,7 @@ async function openTwoPhones(firstClockErrorMs = 0, secondClockErrorMs = 0) {
   await waitForStatus(first, id, 'ready')
   await first.account.sync.synchronize()
   await second.account.sync.synchronize()
-  return { first, second, id, credentials }
+  return { first, second, id }
 }
 
 function dropResponses(phone: Phone, pattern: RegExp, count: number): void {
@@ -53,6 +53,18 @@ function dropResponses(phone: Phone, pattern: RegExp, count: number): void {
 
 function listServerFiles({ account }: Phone): Promise<string[]> {
   return readdir(join(server.mediaDirectory, account.user.id))
+}
+
+function copyAccountData(source: Phone, target: Phone): void {
+  const [sourceId, targetId] = [source.account.user.id, target.account.user.id]
+  const { databases, files } = source.device.disk
+  target.device.disk.databases.set(
+    `account-${targetId}`,
+    new Map(databases.get(`account-${sourceId}`))
+  )
+  for (const [path, file] of files) {
+    target.device.disk.files.set(path.replace(sourceId, targetId), file)
+  }
 }
 
 describe('a lossy network', () => {
@@ -217,17 +229,71 @@ describe('two phones', () => {
 
 describe('an account', () => {
   it('gets its history and its unsent recap back after sign-out', async () => {
-    const { first, id, credentials } = await openTwoPhones()
+    const { first, id } = await openTwoPhones()
     first.device.network.setOnline(false)
     const unsent = await recordRecap(first, {}, SAMPLE_AUDIO)
     await first.session.signOut()
 
     first.device.network.setOnline(true)
-    await first.session.signIn(credentials)
+    await first.session.signIn(first.credentials)
     first.account = getAccount(first.session)
     await waitForStatus(first, unsent.id, 'ready')
 
     expect(getRecap(first, id)?.status).toBe('ready')
+  })
+
+  it('is revoked on the server after an offline sign-out', async () => {
+    const phone = await openNewPhone()
+    const { refreshToken } = JSON.parse(phone.device.keychain.value ?? '')
+    phone.device.network.setOnline(false)
+    await phone.session.signOut()
+
+    phone.device.network.setOnline(true)
+    await expect
+      .poll(() => phone.device.keychain.value, POLL_OPTIONS)
+      .toBeNull()
+
+    const { status } = await fetch(`${server.url}/auth/refresh`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ refreshToken }),
+    })
+    expect(status).toBe(401)
+  })
+
+  it('gets back the records that a restored server lacks', async () => {
+    const { first, id } = await openTwoPhones()
+    await scanCard(first, 'card', SAMPLE_IMAGE)
+    await expect
+      .poll(() => first.getRecords().cards.get('card'), POLL_OPTIONS)
+      .toMatchObject({ status: 'ready', isUploadPending: false })
+    const { transcriptEnglish } = getRecap(first, id)!
+    const { name } = first.getRecords().cards.get('card')!
+    first.device.network.setOnline(false)
+    await first.account.database.updateCard('card', { title: 'Owner' })
+    const actionItem = { text: 'Call Mei', dueHint: null, done: true }
+    await first.account.database.createActionItem(id, actionItem)
+    first.session.close()
+
+    // An empty account with this phone's copy is the same as a backup from before both records.
+    const restored = await openNewPhone()
+    await restored.session.signOut()
+    copyAccountData(first, restored)
+    await restored.session.signIn(restored.credentials)
+
+    const other = await openPhone(server.url, restored.credentials)
+    await expect
+      .poll(() => getRecap(other, id), POLL_OPTIONS)
+      .toMatchObject({
+        status: 'ready',
+        transcriptEnglish,
+        actionItems: expect.arrayContaining([
+          expect.objectContaining(actionItem),
+        ]),
+      })
+    await expect
+      .poll(() => other.getRecords().cards.get('card'), POLL_OPTIONS)
+      .toMatchObject({ status: 'ready', name, title: 'Owner' })
   })
 
   it('signs the other phone out when it is deleted', async () => {

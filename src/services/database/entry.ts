@@ -82,7 +82,8 @@ const zUnsentState = z.object({
 
 function createSchemas(row: z.ZodType, change: z.ZodType) {
   return {
-    row,
+    // Compiled, because every row is validated at each launch.
+    row: z.compile(row),
     change,
     unsentState: zUnsentState.extend({ change: change.optional() }),
   }
@@ -111,8 +112,9 @@ export function validateEntry(value: unknown): Entry | undefined {
   const isValid =
     entry?.version === FORMAT_VERSION &&
     typeof entry.id === 'string' &&
-    schemas?.row.safeParse(entry.row).success &&
-    (!isUnsent(entry) || schemas.unsentState.safeParse(entry).success)
+    schemas !== undefined &&
+    z.validate(schemas.row, entry.row) &&
+    (!isUnsent(entry) || z.validate(schemas.unsentState, entry))
   return isValid ? entry : undefined
 }
 
@@ -123,7 +125,8 @@ export function getPushableFields({ collection, row }: Entry): object {
 
 /** Returns undefined unless `row` is a valid row of `collection`. */
 export function parseServerRow(
-  { collection, id }: Pick<Entry, 'collection' | 'id'>,
+  collection: Collection,
+  id: string,
   row: unknown
 ): Entry | undefined {
   return validateEntry({ version: FORMAT_VERSION, collection, id, row })

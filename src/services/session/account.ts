@@ -78,7 +78,7 @@ export async function openAccount(
   const client = createApiClient(device, tokens.authorize)
   const fileApi = createFileApi(device, tokens.authorize)
 
-  const lostEditListeners = new Set<() => void>()
+  const supersededEditListeners = new Set<() => void>()
   const syncStore = createStore<SyncState>(() => ({
     isOnline: true,
     isSyncing: false,
@@ -94,7 +94,8 @@ export async function openAccount(
     clock,
     unsentDirectory: directories.unsent,
     onRequeue: () => syncLoop.requestSync(),
-    onEditLost: () => lostEditListeners.forEach((listener) => listener()),
+    onEditSuperseded: () =>
+      supersededEditListeners.forEach((listener) => listener()),
   })
   const syncLoop = createSyncLoop({
     store: syncStore,
@@ -154,8 +155,8 @@ export async function openAccount(
           await syncLoop.synchronize()
         },
         subscribeToSupersededEdits(listener) {
-          lostEditListeners.add(listener)
-          return () => lostEditListeners.delete(listener)
+          supersededEditListeners.add(listener)
+          return () => supersededEditListeners.delete(listener)
         },
       },
       uploads,

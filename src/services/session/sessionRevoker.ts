@@ -38,7 +38,7 @@ export function createSessionRevoker(
       stop()
       subscriptions = [
         device.lifecycle.subscribeToForeground(revokeEndedSessions),
-        // The first call is immediate, whatever the state.
+        // Also reports the current state, which starts the first attempt.
         device.network.subscribe(revokeEndedSessions),
       ]
     },

@@ -8,6 +8,7 @@ import {
   isMediaEntry,
 } from '../database/entry'
 import type { Entry, PendingUpload } from '../database/entry'
+import type { RecordTable } from '../database/recordTable'
 import { findDifferences } from './merge'
 
 // The server never removes a record, lowers its `updatedAt` or undoes a deletion. If a pull shows
@@ -24,11 +25,7 @@ function buildRepeatedUpload(
   return path ? { path, nextStep: 'upload' } : undefined
 }
 
-/** Makes a record that the server no longer has a new one. */
-export function recreateLostRecord(
-  entry: Entry,
-  unsentDirectory: string
-): Entry {
+function recreateRecord(entry: Entry, unsentDirectory: string): Entry {
   // A push would mark the amount as verified. Extraction brings it back with its warning.
   const isUnverified =
     isInCollection(entry, 'highlights') && !entry.row.amountVerified
@@ -42,6 +39,24 @@ export function recreateLostRecord(
     rejection: undefined,
     upload: buildRepeatedUpload(entry, unsentDirectory),
   } as Entry
+}
+
+/** Returns the entries that make the records which the server no longer has new ones. */
+export function recreateLostRecords(
+  table: RecordTable,
+  lostEntries: readonly Entry[],
+  unsentDirectory: string
+): Entry[] {
+  const recreatedEntries = lostEntries
+    .flatMap(({ collection, id }) => table.getEntry(collection, id) ?? [])
+    .filter((entry) => !isDeleted(entry))
+    .map((entry) => recreateRecord(entry, unsentDirectory))
+  // The server refused these new items because it lacked their recap.
+  const unblockedItems = table
+    .getUnsentEntries()
+    .filter(({ isNew, rejection }) => isNew && rejection?.code === 'not_found')
+    .map((item) => ({ ...item, rejection: undefined }))
+  return [...recreatedEntries, ...unblockedItems]
 }
 
 function findLostFields(entry: Entry, serverEntry: Entry): object | null {

@@ -101,7 +101,7 @@ export function mergePushResult(
 }
 
 /** Tells whether the pending edit of `entry` lost to a different one. */
-export function isEditLost(entry: Entry, result: PushResult): boolean {
+export function isEditSuperseded(entry: Entry, result: PushResult): boolean {
   if (result.outcome !== 'superseded' || !result.record) return false
   if (!entry.change || isDeletionPending(entry)) return false
   // A value that the row already holds is an initial one, or was applied by an earlier push.

@@ -3,15 +3,10 @@ import type { DeviceServices, KeyValueStorage } from '@/device'
 
 import { readCheckpoint, writeCheckpoint } from '../database/checkpoint'
 import type { Checkpoint } from '../database/checkpoint'
-import {
-  getEntryKey,
-  isDeleted,
-  parseServerRow,
-  SETTINGS_ID,
-} from '../database/entry'
+import { getEntryKey, parseServerRow, SETTINGS_ID } from '../database/entry'
 import type { Collection, Entry } from '../database/entry'
 import type { RecordTable } from '../database/recordTable'
-import { recreateLostRecord, requeueLostChanges } from './lostChanges'
+import { recreateLostRecords, requeueLostChanges } from './lostChanges'
 import { addItemTombstones, mergeRow } from './merge'
 import type { ServerClock } from './serverClock'
 
@@ -92,10 +87,7 @@ export function createPuller(dependencies: PullDependencies): Puller {
 
   async function recreateMissingRecords(): Promise<void> {
     await table.write(() =>
-      [...expectedEntries.values()]
-        .flatMap(({ collection, id }) => table.getEntry(collection, id) ?? [])
-        .filter((entry) => !isDeleted(entry))
-        .map((entry) => recreateLostRecord(entry, unsentDirectory))
+      recreateLostRecords(table, [...expectedEntries.values()], unsentDirectory)
     )
     expectedEntries.clear()
     onRequeue()
@@ -115,7 +107,9 @@ export function createPuller(dependencies: PullDependencies): Puller {
     if (!previous) expectConfirmedEntries()
 
     const rows = listPageRows(page)
-    const entries = rows.flatMap((row) => parseServerRow(row, row.row) ?? [])
+    const entries = rows.flatMap(
+      ({ collection, id, row }) => parseServerRow(collection, id, row) ?? []
+    )
     const skippedCount = rows.length - entries.length
     if (skippedCount > 0) {
       device.crashReporter.reportError(

@@ -4,7 +4,7 @@ import type { SyncApi, UncheckedPushResponse } from '@/api/syncApi'
 import { parseServerRow } from '../database/entry'
 import type { Entry } from '../database/entry'
 import type { RecordTable } from '../database/recordTable'
-import { addItemTombstones, isEditLost, mergePushResult } from './merge'
+import { addItemTombstones, isEditSuperseded, mergePushResult } from './merge'
 import type { PushResult } from './merge'
 import { buildPushRequest, selectPushBatch } from './pushBatch'
 import type { ServerClock } from './serverClock'
@@ -13,7 +13,7 @@ export interface PushDependencies {
   syncApi: SyncApi
   table: RecordTable
   clock: ServerClock
-  onEditLost(): void
+  onEditSuperseded(): void
 }
 
 function findPushResult(
@@ -25,7 +25,8 @@ function findPushResult(
       ? response.settings
       : response[entry.collection].find(({ id }) => id === entry.id)
   if (!result) throw createInvalidResponseError()
-  return { ...result, record: parseServerRow(entry, result.record)?.row }
+  const record = parseServerRow(entry.collection, entry.id, result.record)?.row
+  return { ...result, record }
 }
 
 function isBatchRefusal(error: unknown): error is RequestError {
@@ -40,25 +41,25 @@ function isBatchRefusal(error: unknown): error is RequestError {
 export function createPusher(
   dependencies: PushDependencies
 ): () => Promise<void> {
-  const { syncApi, table, clock, onEditLost } = dependencies
+  const { syncApi, table, clock, onEditSuperseded } = dependencies
 
   async function storeResults(
     batch: Entry[],
     getResult: (sentEntry: Entry) => PushResult
   ): Promise<void> {
-    let hasLostEdit = false
+    let hasSupersededEdit = false
     await table.write(() => {
       const mergedEntries = batch.map((sentEntry) => {
         const result = getResult(sentEntry)
         const entry =
           table.getEntry(sentEntry.collection, sentEntry.id) ?? sentEntry
         const merged = mergePushResult(entry, sentEntry, result)
-        hasLostEdit ||= !merged.change && isEditLost(entry, result)
+        hasSupersededEdit ||= !merged.change && isEditSuperseded(entry, result)
         return merged
       })
       return addItemTombstones(table, mergedEntries)
     })
-    if (hasLostEdit) onEditLost()
+    if (hasSupersededEdit) onEditSuperseded()
   }
 
   async function pushBatch(batch: Entry[]): Promise<void> {

@@ -19,6 +19,7 @@ export const POLL_OPTIONS = { timeout: 120_000, interval: 25 }
 /** The app's real services on a fake device, connected to a real server through a proxy. */
 export interface Phone {
   device: FakeDevice
+  credentials: Credentials
   session: SessionService
   account: AccountServices
   /** Decides the fate of each request, such as `POST /sync`, while the device is online. */
@@ -47,6 +48,7 @@ export async function openPhone(
   await session.signIn(credentials)
   const phone: Phone = Object.assign(controls, {
     device,
+    credentials,
     session,
     account: getAccount(session),
     getRecords: () => phone.account.database.store.getState(),
