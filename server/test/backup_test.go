@@ -41,7 +41,9 @@ func TestRestoredBackupHoldsEveryRecordAndFile(t *testing.T) {
 
 	restoredURL := testdb.CreateForTest(t)
 	runPostgreSQLTool(t, "pg_restore", "--no-owner", "--single-transaction", "--dbname="+restoredURL, dumpPath)
-	restoredClient := apitest.StartServerOn(t, restoredURL, mediaCopy).NewSessionClient(client.Session)
+	runPostgreSQLTool(t, "psql", restoredURL, "--command=DELETE FROM sessions")
+	restoredServer := apitest.StartServerOn(t, restoredURL, mediaCopy)
+	restoredClient := restoredServer.NewSessionClient(openSecondSession(restoredServer, client.Session))
 
 	actual := restoredClient.PullAll()
 	assert.ElementsMatch(t, expected.Recaps, actual.Recaps)

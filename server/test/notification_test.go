@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"boothnote.app/server/internal/api"
 	"boothnote.app/server/internal/apperror"
 	"boothnote.app/server/internal/notification"
 	"boothnote.app/server/test/apitest"
@@ -20,9 +19,8 @@ const listenerBackends = `pg_stat_activity WHERE datname = current_database() AN
 func startListeningServer(t *testing.T) (*apitest.Server, *apitest.Client) {
 	t.Helper()
 	server, client := startParallelTest(t)
-	apitest.WaitUntil(t, "the listener is connected", func() (isConnected bool) {
-		require.NoError(t, server.Database.Pool.QueryRow(t.Context(), "SELECT count(*) > 0 FROM "+listenerBackends).Scan(&isConnected))
-		return isConnected
+	apitest.WaitUntil(t, "the listener is connected", func() bool {
+		return queryValue[bool](t, server, "SELECT count(*) > 0 FROM "+listenerBackends)
 	})
 	return server, client
 }
@@ -60,8 +58,7 @@ func TestOversizedSocketMessageClosesSocket(t *testing.T) {
 
 func TestSignOutClosesOnlySocketOfThatSession(t *testing.T) {
 	server, client := startListeningServer(t)
-	signIn := server.NewClient().Post("/auth/sign-in", apitest.Object{"email": client.Session.User.Email, "password": apitest.Password})
-	otherDevice := server.NewSessionClient(apitest.Decode[api.Session](signIn, http.StatusOK))
+	otherDevice := server.NewSessionClient(openSecondSession(server, client.Session))
 	socket, otherSocket := client.OpenSocket(), otherDevice.OpenSocket()
 
 	client.Post("/auth/sign-out", apitest.Object{"refreshToken": client.Session.RefreshToken}).RequireStatus(http.StatusNoContent)
