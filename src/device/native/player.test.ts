@@ -30,6 +30,27 @@ it('sets the speed after the start, which resets it on Android', async () => {
   expect(sound.setPlaybackSpeed).toHaveBeenCalledAfter(sound.startPlayer)
 })
 
+it('listens before the start, since iOS drops a timer that has no listener', async () => {
+  await player.play('a.aac', { positionMs: 0, speed: 1 }, listener)
+
+  expect(sound.addPlayBackListener).toHaveBeenCalledBefore(sound.startPlayer)
+})
+
+it('reports no position from before the initial seek', async () => {
+  const onProgress = vi.fn()
+  sound.startPlayer.mockImplementation(async () =>
+    sound.addPlayBackListener.mock.lastCall[0]({ currentPosition: 0 })
+  )
+
+  await player.play(
+    'a.aac',
+    { positionMs: 21_000, speed: 1 },
+    { ...listener, onProgress }
+  )
+
+  expect(onProgress).not.toHaveBeenCalled()
+})
+
 it('ignores a seek once playback has ended', async () => {
   await player.play('a.aac', { positionMs: 0, speed: 1 }, listener)
   sound.addPlaybackEndListener.mock.lastCall[0]()

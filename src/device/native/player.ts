@@ -30,18 +30,21 @@ export function createPlayer(
     play: (path, { positionMs, speed }, listener) =>
       enqueue(async () => {
         await stop()
-        await sound.startPlayer(toAbsolutePath(path))
-        isPlaying = true
-        if (positionMs > 0) await sound.seekToPlayer(positionMs)
-        // Android resets the speed on every start.
-        await sound.setPlaybackSpeed(speed)
-        sound.addPlayBackListener(({ currentPosition }) =>
-          listener.onProgress(currentPosition)
-        )
+        let hasSeeked = false
+        // iOS ends its progress timer for good if the first tick finds no listener.
+        sound.addPlayBackListener(({ currentPosition }) => {
+          if (hasSeeked) listener.onProgress(currentPosition)
+        })
         sound.addPlaybackEndListener(() => {
           void enqueue(stop)
           listener.onEnd()
         })
+        await sound.startPlayer(toAbsolutePath(path))
+        isPlaying = true
+        if (positionMs > 0) await sound.seekToPlayer(positionMs)
+        hasSeeked = true
+        // Android resets the speed on every start.
+        await sound.setPlaybackSpeed(speed)
       }),
     seek: (positionMs) =>
       enqueueIfPlaying(() => sound.seekToPlayer(positionMs)),

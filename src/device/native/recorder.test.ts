@@ -98,12 +98,31 @@ it('measures no duration for a missing file', async () => {
 })
 
 describe('interruptions', () => {
-  it('reports one when ticks cease on iOS', async () => {
-    const { listener } = await startRecording('ios')
+  it('reports one when the recorder stops by itself on iOS', async () => {
+    const { sound, listener } = await startRecording('ios')
+    sound.pauseRecorder.mockRejectedValue(
+      new Error('Recorder is not recording')
+    )
 
-    vi.advanceTimersByTime(10_000)
+    await vi.advanceTimersByTimeAsync(10_000)
 
     expect(listener.onInterruption).toHaveBeenCalledOnce()
+  })
+
+  it('reports none when a scrolling list withholds the ticks on iOS', async () => {
+    const { listener } = await startRecording('ios')
+
+    await vi.advanceTimersByTimeAsync(10_000)
+
+    expect(listener.onInterruption).not.toHaveBeenCalled()
+  })
+
+  it('resumes after testing whether iOS still records', async () => {
+    const { sound } = await startRecording('ios')
+
+    await vi.advanceTimersByTimeAsync(3000)
+
+    expect(sound.resumeRecorder).toHaveBeenCalledAfter(sound.pauseRecorder)
   })
 
   it('reports one when Android ticks without a signal', async () => {
@@ -126,10 +145,13 @@ describe('interruptions', () => {
   )
 
   it.each(['pause', 'stop'])('reports none after %s', async (method) => {
-    const { recorder, listener } = await startRecording('ios')
+    const { sound, recorder, listener } = await startRecording('ios')
 
     await recorder[method]()
-    vi.advanceTimersByTime(10_000)
+    sound.pauseRecorder.mockRejectedValue(
+      new Error('Recorder is not recording')
+    )
+    await vi.advanceTimersByTimeAsync(10_000)
 
     expect(listener.onInterruption).not.toHaveBeenCalled()
   })

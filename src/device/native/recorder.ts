@@ -31,6 +31,15 @@ export function createRecorder(
 ): VoiceRecorder {
   let monitor: InterruptionMonitor | null = null
 
+  /** The library has no getter for its state, but on iOS a pause rejects unless it is recording. */
+  function assertRecording(): Promise<void> {
+    return enqueue(async () => {
+      if (!monitor || monitor.isPaused()) return
+      await sound.pauseRecorder()
+      await sound.resumeRecorder()
+    })
+  }
+
   async function start(
     path: string,
     listener: RecorderListener
@@ -44,7 +53,10 @@ export function createRecorder(
       .catch(() => sound.startRecorder(absolutePath, CONTAINER, true))
 
     activateKeepAwake()
-    monitor = monitorInterruptions(() => listener.onInterruption())
+    monitor = monitorInterruptions(
+      () => listener.onInterruption(),
+      assertRecording
+    )
     sound.addRecordBackListener(
       ({ currentPosition, currentMetering = METER_FLOOR_DECIBELS }) => {
         monitor?.reportTick(currentMetering)
