@@ -4,7 +4,7 @@ import { getLocales, uses24HourClock } from 'react-native-localize'
 import { createSound } from 'react-native-nitro-sound'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
-import type { DeviceServices } from '@/device'
+import type { DeviceLocale, DeviceServices } from '@/device'
 
 import { addressBook } from './addressBook'
 import { config, sentryDsn } from './buildConfig'
@@ -22,6 +22,13 @@ import { createPlayer } from './player'
 import { createRecorder } from './recorder'
 import { transfer } from './transfer'
 
+export function readDeviceLocale(): DeviceLocale {
+  return {
+    languageTags: getLocales().map(({ languageTag }) => languageTag),
+    uses24HourClock: uses24HourClock(),
+  }
+}
+
 export function createNativeServices(): DeviceServices {
   const crashReporter = createCrashReporter(sentryDsn)
   // Playback and recording share the phone's one audio session, so their calls share one queue.
@@ -30,10 +37,7 @@ export function createNativeServices(): DeviceServices {
 
   return {
     config,
-    locale: {
-      languageTags: getLocales().map(({ languageTag }) => languageTag),
-      uses24HourClock: uses24HourClock(),
-    },
+    locale: readDeviceLocale(),
     openStorage: createAsyncStorage,
     keychain,
     files,
