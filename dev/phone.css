@@ -1,17 +1,21 @@
 @font-face {
-  font-family: Inter-Regular;
+  font-family: Inter;
+  font-weight: 400;
   src: url('../assets/fonts/Inter-Regular.ttf');
 }
 @font-face {
-  font-family: Inter-Medium;
+  font-family: Inter;
+  font-weight: 500;
   src: url('../assets/fonts/Inter-Medium.ttf');
 }
 @font-face {
-  font-family: Inter-SemiBold;
+  font-family: Inter;
+  font-weight: 600;
   src: url('../assets/fonts/Inter-SemiBold.ttf');
 }
 @font-face {
-  font-family: Inter-Bold;
+  font-family: Inter;
+  font-weight: 700;
   src: url('../assets/fonts/Inter-Bold.ttf');
 }
 @font-face {

@@ -3,7 +3,7 @@ import type { ComponentRef, ReactElement, Ref } from 'react'
 import { Platform, StyleSheet, TextInput } from 'react-native'
 import type { TextInputProps } from 'react-native'
 
-import { fontFamilies, typography, useTheme } from '@/theme'
+import { fontWeights, typography, useTheme } from '@/theme'
 
 import { MAX_FONT_SCALE } from './Text'
 
@@ -28,7 +28,6 @@ export function Input({
   const [typedText, setTypedText] = useState<string | null>(null)
   // eslint-disable-next-line react-hooks/set-state-in-effect -- It batches with the portal's update.
   useLayoutEffect(() => setTypedText(null), [typedText])
-  const text = typedText ?? value
 
   function handleChangeText(nextText: string) {
     setTypedText(nextText)
@@ -47,16 +46,9 @@ export function Input({
         Platform.OS === 'ios' ? colors.accent.solid : colors.accent.match
       }
       {...props}
-      value={text}
+      value={typedText ?? value}
       onChangeText={handleChangeText}
-      style={[
-        styles.input,
-        {
-          color: colors.fg.default,
-          fontFamily: text ? fontFamilies.medium : fontFamilies.regular,
-        },
-        style,
-      ]}
+      style={[styles.input, { color: colors.fg.default }, style]}
     />
   )
 }
@@ -65,6 +57,9 @@ const styles = StyleSheet.create({
   input: {
     minWidth: 0,
     padding: 0,
+    fontFamily: typography.body.fontFamily,
+    // Also for the placeholder: a font change on the first keystroke would restyle a composition.
+    fontWeight: fontWeights.medium,
     fontSize: typography.body.fontSize,
     letterSpacing: typography.body.letterSpacing,
   },

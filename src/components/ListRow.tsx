@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
   },
   // Wide `children` move below the text when they would leave it less than its basis.
+  // Yoga ignores the basis of a row's only flexible child if that child can also shrink.
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -104,7 +105,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.lg,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: 10 },
+  text: { flexGrow: 1, flexBasis: 140, paddingVertical: 10 },
   // A value that does not fit beside the title moves below it.
   titleLine: {
     flexDirection: 'row',

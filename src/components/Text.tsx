@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, Ref } from 'react'
 import { Text as NativeText, StyleSheet } from 'react-native'
-import type { TextProps as NativeTextProps } from 'react-native'
+import type { HostInstance, TextProps as NativeTextProps } from 'react-native'
 
-import { fontFamilies, typography, useTheme } from '@/theme'
+import { fontWeights, typography, useTheme } from '@/theme'
 import type { FontWeight, TextVariant, Tone } from '@/theme'
+
+import { containsTallScript, getTallScriptStyle } from './tallScripts'
 
 /** Large variants are already legible, and would not fit at the largest system text sizes. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
@@ -15,6 +17,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 export const MAX_FONT_SCALE = 2
 
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<HostInstance>
   variant?: TextVariant
   tone?: Tone
   /** Overrides the weight of `variant`. */
@@ -36,19 +39,24 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { toneColors } = useTheme()
+  const textStyle = [
+    typography[variant],
+    { color: toneColors[tone] },
+    weight && { fontWeight: fontWeights[weight] },
+    isRightToLeft ? styles.rightToLeft : styles.leftToRight,
+    isCentered && styles.centered,
+    isTabular && styles.tabular,
+    style,
+  ]
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
-      style={[
-        typography[variant],
-        { color: toneColors[tone] },
-        weight && { fontFamily: fontFamilies[weight] },
-        isRightToLeft ? styles.rightToLeft : styles.leftToRight,
-        isCentered && styles.centered,
-        isTabular && styles.tabular,
-        style,
-      ]}
+      style={
+        containsTallScript(props.children)
+          ? [textStyle, getTallScriptStyle(textStyle)]
+          : textStyle
+      }
     />
   )
 }
@@ -66,7 +74,7 @@ export function Span({
       {...props}
       style={[
         tone && { color: toneColors[tone] },
-        weight && { fontFamily: fontFamilies[weight] },
+        weight && { fontWeight: fontWeights[weight] },
         style,
       ]}
     />

@@ -25,7 +25,12 @@ export function RootNavigator(): ReactElement {
     <RecordingProvider>
       <Stack.Navigator screenOptions={defaultOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="RecapDetail" component={RecapDetailScreen} />
+        <Stack.Screen
+          name="RecapDetail"
+          component={RecapDetailScreen}
+          // iOS 26 swipes back from anywhere, which would take over a drag on the waveform.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="FollowUps" component={FollowUpsScreen} />
         <Stack.Screen name="CardReview" component={CardReviewScreen} />

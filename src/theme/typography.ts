@@ -1,14 +1,13 @@
 import type { TextStyle } from 'react-native'
 
-/** Each weight is its own family, because Android ignores `fontWeight` for bundled fonts. */
-export const fontFamilies = {
-  regular: 'Inter-Regular',
-  medium: 'Inter-Medium',
-  semibold: 'Inter-SemiBold',
-  bold: 'Inter-Bold',
+export const fontWeights = {
+  regular: '400',
+  medium: '500',
+  semibold: '600',
+  bold: '700',
 } as const
 
-export type FontWeight = keyof typeof fontFamilies
+export type FontWeight = keyof typeof fontWeights
 
 function createTextStyle(
   fontSize: number,
@@ -20,7 +19,9 @@ function createTextStyle(
     fontSize,
     lineHeight,
     letterSpacing,
-    fontFamily: fontFamilies[weight],
+    // Android registers this family in MainApplication.kt, and iOS reads it from the font files.
+    fontFamily: 'Inter',
+    fontWeight: fontWeights[weight],
   } satisfies TextStyle
 }
 

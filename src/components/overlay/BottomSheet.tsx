@@ -6,7 +6,7 @@ import {
 import { useContext, useLayoutEffect, useState } from 'react'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { Keyboard, KeyboardAvoidingView, View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 import Animated, {
   useAnimatedStyle,
@@ -21,14 +21,15 @@ import {
 
 import { createThemedStyles, durationsMs, radii, spacing } from '@/theme'
 
+import { FormScrollView } from '../FormScrollView'
 import { IconButton } from '../IconButton'
 import { Text } from '../Text'
-import { useAnnouncement } from '../useAnnouncement'
 import { useBottomInset } from '../useBottomInset'
 import { useConfirmDiscard } from './confirm'
 import { IsClosingContext, Portal } from './Portal'
 import { Scrim } from './Scrim'
 import { useAndroidBack } from './useAndroidBack'
+import { useScreenReaderFocus } from './useScreenReaderFocus'
 import { useTransitionProgress } from './useTransitionProgress'
 
 const DISMISS_DISTANCE = 96
@@ -116,7 +117,7 @@ function SheetSurface({
     ],
   }))
   useAndroidBack(!isClosing, requestClose)
-  useAnnouncement(title)
+  const titleRef = useScreenReaderFocus()
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -138,7 +139,13 @@ function SheetSurface({
             <View collapsable={false}>
               <View style={styles.handle} />
               <View style={styles.header}>
-                <Text role="heading" variant="heading" style={styles.fill}>
+                <Text
+                  ref={titleRef}
+                  accessible
+                  role="heading"
+                  variant="heading"
+                  style={styles.fill}
+                >
                   {title}
                 </Text>
                 <IconButton
@@ -153,13 +160,13 @@ function SheetSurface({
           {isFullHeight ? (
             <View style={styles.fill}>{children}</View>
           ) : (
-            <ScrollView
+            <FormScrollView
               bounces={false}
-              keyboardShouldPersistTaps="handled"
+              style={styles.scrollView}
               contentContainerStyle={styles.content}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
@@ -192,6 +199,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: spacing.gutter,
     paddingRight: spacing.md,
   },
+  // A scroll view grows by default, and Yoga would stretch the sheet to the full height for it.
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
   footer: {
     gap: spacing.md,

@@ -12,10 +12,10 @@ import type { IconName } from '../Icon'
 import { IconCircle } from '../IconCircle'
 import type { CircleTone } from '../IconCircle'
 import { Text } from '../Text'
-import { useAnnouncement } from '../useAnnouncement'
 import { IsClosingContext } from './Portal'
 import { Scrim } from './Scrim'
 import { useAndroidBack } from './useAndroidBack'
+import { useScreenReaderFocus } from './useScreenReaderFocus'
 import { useTransitionProgress } from './useTransitionProgress'
 
 export interface DialogOptions {
@@ -50,7 +50,7 @@ export function Dialog({
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }))
   const cancel = () => onAnswer(false)
   useAndroidBack(!isClosing, cancel)
-  useAnnouncement(`${title}\n${message}`)
+  const textRef = useScreenReaderFocus()
 
   return (
     <View
@@ -66,19 +66,20 @@ export function Dialog({
         onAccessibilityEscape={cancel}
         style={[styles.dialog, fadeStyle]}
       >
-        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          bounces={false}
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}
+        >
           <IconCircle icon={icon} tone={tone} size={56} />
-          <Text
-            role="heading"
-            variant="heading"
-            isCentered
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          <Text tone="muted" isCentered>
-            {message}
-          </Text>
+          <View ref={textRef} accessible style={styles.text}>
+            <Text role="heading" variant="heading" isCentered>
+              {title}
+            </Text>
+            <Text tone="muted" isCentered>
+              {message}
+            </Text>
+          </View>
         </ScrollView>
         <View style={styles.buttons}>
           {cancelLabel !== null && (
@@ -114,8 +115,10 @@ const useStyles = createThemedStyles(({ colors, shadow, isDark }) => ({
     backgroundColor: colors.bg.raised,
     boxShadow: shadow,
   },
+  // A scroll view grows by default, and Yoga would stretch the dialog to the full height for it.
+  scrollView: { flexGrow: 0 },
   content: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xs },
-  title: { marginTop: spacing.md },
+  text: { gap: spacing.md, marginTop: spacing.md },
   // Labels that do not fit side by side stack, with the confirm button on top.
   buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.md },
   button: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },

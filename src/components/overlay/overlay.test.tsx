@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { useState } from 'react'
 import type { ComponentType } from 'react'
+import { AccessibilityInfo } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { afterEach, describe, expect, it, vi } from 'vitest'
@@ -104,6 +105,17 @@ describe('BottomSheet', () => {
     await renderScreen(SheetScreen)
 
     expect(screen.queryByText('Screen content')).toBeNull()
+  })
+
+  it('moves the screen reader to its title', async () => {
+    vi.useFakeTimers()
+    const sendEvent = vi.mocked(AccessibilityInfo.sendAccessibilityEvent)
+    await renderScreen(SheetScreen)
+    sendEvent.mockClear()
+
+    await act(() => vi.advanceTimersByTime(durationsMs.slide))
+
+    expect(sendEvent.mock.lastCall?.[1]).toBe('focus')
   })
 
   it('returns to its screen on Close', async () => {

@@ -8,6 +8,7 @@ import { useAccount, useRecords } from '@/services/hooks'
 export interface RecipientForm {
   value: string
   error: string | undefined
+  submitCount: number
   /** The field holds typed text that has not been submitted. */
   hasUnsavedChanges: boolean
   setValue(text: string): void
@@ -48,6 +49,7 @@ export function useRecipientForm(
   return {
     value: form.values.recipient,
     error: form.submitCount > 0 ? form.errors.recipient : undefined,
+    submitCount: form.submitCount,
     hasUnsavedChanges: form.dirty && form.values.recipient.trim() !== '',
     setValue: form.handleChange('recipient'),
     submit: form.submitForm,

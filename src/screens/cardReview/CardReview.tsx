@@ -1,19 +1,21 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
-import type { ComponentRef, ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, ScrollView, StyleSheet } from 'react-native'
+import { Keyboard, StyleSheet } from 'react-native'
 
 import {
   Banner,
   Button,
   Footer,
+  FormScrollView,
   IconButton,
   NavBar,
   TextButton,
   useIsKeyboardVisible,
   useToast,
 } from '@/components'
+import type { ScrollViewHandle } from '@/components'
 import { hasDetails } from '@/features/cards/cardFields'
 import { useCardForm } from '@/features/cards/useCardForm'
 import { useContactExport } from '@/features/cards/useContactExport'
@@ -45,7 +47,7 @@ export function CardReview({
   const { permissions } = useDevice()
   const showToast = useToast()
   const isKeyboardVisible = useIsKeyboardVisible()
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null)
+  const scrollViewRef = useRef<ScrollViewHandle>(null)
   const form = useCardForm(card)
   const allowLeaving = useReviewGuard(card.id, isFirstReview, form.hasChanges)
   const contacts = useContactExport(card, saveAndStay)
@@ -97,9 +99,8 @@ export function CardReview({
           <DeleteCardButton cardId={card.id} />
         </NavBar>
       )}
-      <ScrollView
+      <FormScrollView
         ref={scrollViewRef}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
         {contacts.isDenied && (
@@ -118,7 +119,7 @@ export function CardReview({
         <ReadingStatus card={card} onRetake={retakePhoto} />
         <CardFieldList form={form} hasContactActions={!isFirstReview} />
         <LinkedRecapsRow cardId={card.id} />
-      </ScrollView>
+      </FormScrollView>
       <Footer>
         {hasDetails(form.details) && !isKeyboardVisible && (
           <Button

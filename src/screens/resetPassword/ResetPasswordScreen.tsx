@@ -1,12 +1,13 @@
 import { useRef } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import {
   Banner,
   Button,
   Footer,
+  FormScrollView,
   NavBar,
   Screen,
   Text,
@@ -41,10 +42,7 @@ export function ResetPasswordScreen({
   return (
     <Screen>
       <NavBar />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <FormScrollView contentContainerStyle={styles.content}>
         <Text role="heading" variant="title" style={styles.title}>
           {t('reset.title')}
         </Text>
@@ -85,7 +83,7 @@ export function ResetPasswordScreen({
           onSubmitEditing={form.submitForm}
           style={styles.password}
         />
-      </ScrollView>
+      </FormScrollView>
       <Footer>
         <Button
           label={t('reset.submit')}

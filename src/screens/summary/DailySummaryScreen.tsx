@@ -1,10 +1,17 @@
-import { useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
 
-import { NavBar, Screen, TextField, useUnsavedChangesGuard } from '@/components'
+import {
+  FormScrollView,
+  NavBar,
+  Screen,
+  TextField,
+  useUnsavedChangesGuard,
+} from '@/components'
+import type { InputHandle } from '@/components'
 import { EMAIL_INPUT_PROPS } from '@/features/auth/emailInputProps'
 import { listDayRecaps } from '@/features/summary/preview'
 import { useRecipientForm } from '@/features/summary/useRecipientForm'
@@ -16,7 +23,6 @@ import { spacing } from '@/theme'
 import { DayPicker } from './DayPicker'
 import { Preview } from './Preview'
 import { SendFooter } from './SendFooter'
-import { useFieldVisibility } from './useFieldVisibility'
 
 export function DailySummaryScreen({
   navigation,
@@ -34,35 +40,33 @@ export function DailySummaryScreen({
     sendTo(recipient, () => navigation.isFocused() && navigation.goBack())
   })
   useUnsavedChangesGuard(form.hasUnsavedChanges)
-  const { scrollProps, fieldProps, handleFieldLayout } = useFieldVisibility(
-    form.error !== undefined
-  )
+
+  // Focus also scrolls the field and its error back into view.
+  const recipientInput = useRef<InputHandle>(null)
+  useEffect(() => {
+    if (form.error) recipientInput.current?.focus()
+  }, [form.error, form.submitCount])
 
   return (
     <Screen>
       <NavBar leading="close" title={t('title')} />
-      <ScrollView
-        {...scrollProps}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <FormScrollView contentContainerStyle={styles.content}>
         <DayPicker dayKey={dayKey} onSelectDay={setDayKey} />
-        <View onLayout={handleFieldLayout} style={styles.recipient}>
-          <TextField
-            {...EMAIL_INPUT_PROPS}
-            {...fieldProps}
-            isClearable={!isSending}
-            readOnly={isSending}
-            label={t('recipient.label')}
-            placeholder={t('recipient.placeholder')}
-            returnKeyType="done"
-            value={form.value}
-            error={form.error}
-            onChangeText={form.setValue}
-          />
-        </View>
+        <TextField
+          {...EMAIL_INPUT_PROPS}
+          ref={recipientInput}
+          isClearable={!isSending}
+          readOnly={isSending}
+          label={t('recipient.label')}
+          placeholder={t('recipient.placeholder')}
+          returnKeyType="done"
+          value={form.value}
+          error={form.error}
+          onChangeText={form.setValue}
+          style={styles.recipient}
+        />
         <Preview recaps={recaps} />
-      </ScrollView>
+      </FormScrollView>
       <SendFooter
         hasRecaps={recaps.length > 0}
         isOnline={isOnline}

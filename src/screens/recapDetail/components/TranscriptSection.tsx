@@ -14,9 +14,6 @@ import type { RecapView } from '@/services/records'
 import type { ViewHandle } from '../hooks/useDetailScroll'
 import type { TranscriptMark } from '../hooks/useHighlightSelection'
 
-/** Arabic, the Indic scripts, Thai, Lao, Burmese and Khmer stack marks above and below the line. */
-const TALL_SCRIPT = /[\u0620-\u064a\u0904-\u0eff\u1000-\u109f\u1780-\u17ff]/
-
 interface TranscriptSectionProps {
   recap: RecapView
   field: TranscriptField
@@ -47,7 +44,6 @@ export function TranscriptSection({
   const textProps = {
     variant: 'transcript',
     isRightToLeft: getTextDirection(languageTag) === 'rtl',
-    style: TALL_SCRIPT.test(text) && styles.tallScript,
   } as const
 
   return (
@@ -99,7 +95,6 @@ export function TranscriptSection({
 }
 
 const styles = StyleSheet.create({
-  tallScript: { lineHeight: 29, letterSpacing: 0 },
   measuringView: {
     position: 'absolute',
     top: 0,

@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { PixelRatio, View } from 'react-native'
+import { useSafeAreaFrame } from 'react-native-safe-area-context'
 
 import type { HighlightKind } from '@/api/generated'
 import { Icon, Text, Touchable } from '@/components'
 import { KIND_ICONS } from '@/features/recaps/components/highlightAppearance'
 import { HIGHLIGHT_KINDS } from '@/features/recaps/highlights'
 import { createThemedStyles, MIN_TARGET_SIZE, radii, spacing } from '@/theme'
+
+/** At the default text size. */
+const MIN_WIDTH_FOR_ONE_ROW = 370
 
 interface KindSelectorProps {
   value: HighlightKind
@@ -19,6 +23,8 @@ export function KindSelector({
 }: KindSelectorProps): ReactElement {
   const { t } = useTranslation('recaps')
   const styles = useStyles()
+  const isNarrow =
+    useSafeAreaFrame().width < MIN_WIDTH_FOR_ONE_ROW * PixelRatio.getFontScale()
 
   function renderSegment(kind: HighlightKind) {
     const isSelected = kind === value
@@ -30,7 +36,11 @@ export function KindSelector({
         aria-checked={isSelected}
         hasSelectionHaptic
         onPress={() => onChange(kind)}
-        style={[styles.segment, isSelected && styles.selectedSegment]}
+        style={[
+          styles.segment,
+          isNarrow && styles.halfRow,
+          isSelected && styles.selectedSegment,
+        ]}
       >
         <Icon
           name={KIND_ICONS[kind]}
@@ -48,19 +58,13 @@ export function KindSelector({
     )
   }
 
-  // The segments wrap in pairs where one row is too narrow for them.
   return (
     <View
       role="radiogroup"
       aria-label={t('highlightForm.kind', { ns: 'recapDetail' })}
       style={styles.selector}
     >
-      <View style={styles.pair}>
-        {HIGHLIGHT_KINDS.slice(0, 2).map(renderSegment)}
-      </View>
-      <View style={styles.pair}>
-        {HIGHLIGHT_KINDS.slice(2).map(renderSegment)}
-      </View>
+      {HIGHLIGHT_KINDS.map(renderSegment)}
     </View>
   )
 }
@@ -73,7 +77,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.bg.muted,
   },
-  pair: { flexDirection: 'row', flexGrow: 1 },
   segment: {
     flexDirection: 'row',
     flexGrow: 1,
@@ -84,5 +87,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.smallButton,
   },
+  halfRow: { flexBasis: '50%' },
   selectedSegment: { backgroundColor: colors.accent.solid },
 }))
