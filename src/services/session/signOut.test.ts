@@ -181,6 +181,33 @@ describe('signing out', () => {
     expect(listStoredKeys(device)).toEqual([])
   })
 
+  it('repeats an upload that it interrupted at the next sign-in', async () => {
+    const phone = await openTestAccount({ isOnline: true })
+    const response = Promise.withResolvers<undefined>()
+    phone.api.handle('PUT /media/{key}', () => response.promise)
+    const { id } = await recordRecap(phone)
+    await advanceTime()
+    await phone.session.signOut()
+    response.resolve(undefined)
+    await advanceTime()
+
+    await phone.session.signIn(TEST_CREDENTIALS)
+    await advanceTime()
+
+    expect(phone.api.rows.recaps.get(id)?.status).toBe('transcribing')
+  })
+
+  it('works on a full disk', async () => {
+    const { session, device } = await openTestAccount({
+      recaps: [buildRecap()],
+    })
+    device.disk.isFull = true
+
+    await session.signOut()
+
+    expect(listStoredKeys(device)).toEqual([])
+  })
+
   it('leaves no timer running', async () => {
     const phone = await openTestAccount()
     await recordRecap(phone)
