@@ -125,7 +125,7 @@ describe('sign-in', () => {
     const { api, device } = await renderApp({ recaps, isOnline: true })
     await act(() => api.expireSession())
 
-    await pressButton('Erase from this phone')
+    await pressButton('Account deleted? Erase its data')
     await pressButton('Erase')
 
     await waitFor(() => expect(listStoredKeys(device)).toEqual([]))
