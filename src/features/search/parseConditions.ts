@@ -1,7 +1,8 @@
 import { parseAmountInput } from '@/features/recaps/amountInput'
 
 import type { Condition } from './conditions'
-import { EXPONENTS, TOKENS } from './conditionTokens'
+import { TOKENS } from './conditionTokens'
+import { EXPONENTS, parseNumberWords } from './numberWords'
 import { CURRENCIES_BY_NAME } from './queryCurrencies'
 import { normalizeUnit } from './units'
 
@@ -32,12 +33,22 @@ function lookUpSingular<Value>(
   return table.get(word) ?? table.get(word.replace(/s$/, ''))
 }
 
+function parseDigits(digits: string, hasMagnitude: boolean): number | null {
+  const input = parseAmountInput(digits, '.')
+  if (input.isValid) return input.amount
+  if (input.cause !== 'ambiguous') return null
+  // "1.500" is far more often 1500 than 1.5, except in "1.500k".
+  return hasMagnitude ? input.decimalAmount : input.groupedAmount
+}
+
 function readAmount(cursor: Cursor, kind: Condition['kind']): Amount | null {
-  const [, currencyBefore, digits, magnitude, currencyAfter] =
-    readToken(cursor, TOKENS.amount) ?? []
-  // With a decimal point, "1,500" is unambiguous; "1.500" is far more often 1500 than 1.5.
-  const input = parseAmountInput(digits ?? '', '.')
-  if (!input.isValid && input.cause !== 'ambiguous') return null
+  const match = readToken(cursor, TOKENS.amount)
+  if (!match) return null
+  const [, currencyBefore, digits = '', words, magnitude, currencyAfter] = match
+  const { number, exponent } = words
+    ? parseNumberWords(words)
+    : { number: parseDigits(digits, magnitude !== undefined), exponent: 0 }
+  if (number === null) return null
 
   const isMetres = kind === 'moq' && magnitude === 'm'
   const unitMatch = readToken(
@@ -45,12 +56,10 @@ function readAmount(cursor: Cursor, kind: Condition['kind']): Amount | null {
     kind === 'moq' ? TOKENS.quantityUnit : TOKENS.perUnit
   )
   return {
-    number: input.isValid
-      ? input.amount
-      : magnitude
-        ? input.decimalAmount
-        : input.groupedAmount,
-    exponent: isMetres ? 0 : (lookUpSingular(EXPONENTS, magnitude) ?? 0),
+    number,
+    exponent: isMetres
+      ? exponent
+      : exponent + (lookUpSingular(EXPONENTS, magnitude) ?? 0),
     currencies: lookUpSingular(
       CURRENCIES_BY_NAME,
       currencyAfter ?? currencyBefore
@@ -117,9 +126,12 @@ function readBounds(cursor: Cursor, kind: Condition['kind']): Condition | null {
 
   const separator = readToken(cursor, TOKENS.rangeSeparator)?.[0].trim()
   const rangeEnd = separator ? readAmount(cursor, kind) : null
-  // The end of "between 20 and" is still being typed.
-  if (!rangeEnd)
-    return rangeStart === 'between' ? toCondition(kind, amount, null) : null
+  if (!rangeEnd) {
+    // "between 20 and" is still being typed. "from $20" is a price, whereas "from 2026" is not.
+    const isLowerBound =
+      rangeStart === 'between' || (rangeStart && amount.currencies)
+    return isLowerBound ? toCondition(kind, amount, null) : null
+  }
 
   // Without one of these signs, "20-30" can be a booth number or a size.
   const isRange =
@@ -135,14 +147,19 @@ function readCondition(cursor: Cursor): Condition | null {
   const kind = readToken(cursor, TOKENS.moq) ? 'moq' : 'price'
   const condition = readBounds(cursor, kind)
   if (!condition || condition.currencies.length > 0) return condition
-  if (readToken(cursor, TOKENS.measure)) return null
 
-  // A query can also end with the kind, as in "under 500 pcs moq".
+  // Without a leading "moq", "under 500 kg moq" and "under 500 pcs" are still minimum orders.
   const moqCursor = { ...cursor, offset: start }
   const moqCondition = readBounds(moqCursor, 'moq')
-  if (!moqCondition || !readToken(moqCursor, TOKENS.finalMoq)) return condition
-  cursor.offset = moqCursor.offset
-  return moqCondition
+  if (
+    moqCondition &&
+    (readToken(moqCursor, TOKENS.finalMoq) || moqCondition.unit === 'piece')
+  ) {
+    cursor.offset = moqCursor.offset
+    return moqCondition
+  }
+  const isMeasure = condition.unit === null && readToken(cursor, TOKENS.measure)
+  return isMeasure ? null : condition
 }
 
 /** Joins "over 20" and "under 30" into one range that a single amount has to meet. */

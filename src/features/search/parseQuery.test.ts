@@ -10,6 +10,14 @@ describe('conditions', () => {
     ['no more than 30', null, 30],
     ['<=30', null, 30],
     ['30 or less', null, 30],
+    ['30 max', null, 30],
+    ['$30 at most', null, 30],
+    ['less than or equal to 30', null, 30],
+    ['30+', 30, null],
+    ['from $30', 30, null],
+    ['between twenty and thirty dollars', 20, 30],
+    ['between one hundred and two hundred', 100, 200],
+    ['between two and three thousand', 2000, 3000],
     ['30以下', null, 30],
     ['not above 30', null, 30],
     ['nothing over 30', null, 30],
@@ -55,6 +63,13 @@ describe('conditions', () => {
     ['1.5 crore', 15_000_000],
     ['13万', 130_000],
     ['85 cents', 0.85],
+    ['thirty dollars', 30],
+    ['sixty-five cents', 0.65],
+    ['seventeen', 17],
+    ['a hundred', 100],
+    ['two thousand five hundred', 2500],
+    ['one hundred and fifty thousand', 150_000],
+    ['two lakh fifty thousand', 250_000],
     ['३०', 30],
     ['30.', 30],
   ])('reads the amount "%s"', (amount, expected) => {
@@ -99,7 +114,7 @@ describe('conditions', () => {
     ])
   })
 
-  it.each(['under 500 moq', 'under 500 pcs MOQ?'])(
+  it.each(['under 500 moq', 'under 500 kg MOQ?', 'under 500 pcs'])(
     'reads "%s" as a minimum order',
     (text) => {
       expect(parseQuery(text)).toMatchObject({
@@ -112,6 +127,9 @@ describe('conditions', () => {
   it.each([
     'under 3 weeks',
     'over 10%',
+    'over 2 carats',
+    'one to three carats',
+    'over tension',
     '2 to 3 days',
     'from 2026',
     '925 silver',
@@ -133,6 +151,7 @@ describe('words', () => {
     ['Kandara’s rubies', ['kandara', 'rubies']],
     ['booth B-214', ['b-214']],
     ['sapphire less than $', ['sapphire']],
+    ['silver 925 max $30', ['silver', '925']],
     ['ruby ruby', ['ruby']],
     ['can', ['can']],
     ['sapphire unde', ['sapphire']],

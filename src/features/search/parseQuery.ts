@@ -45,9 +45,9 @@ export function isEmptyQuery({ terms, conditions }: Query): boolean {
 /** Returns the searched words of `text` as the user spelled them, without its conditions. */
 export function removeConditions(text: string): string {
   return parseQuery(text)
-    .terms.map(({ word }) => {
-      const [range] = markTerms(text, [{ word, otherForms: [] }])
-      return range ? text.slice(range.start, range.end) : word
+    .terms.map((term) => {
+      const [range] = markTerms(text, [term])
+      return range ? text.slice(range.start, range.end) : term.word
     })
     .join(' ')
 }

@@ -6,6 +6,8 @@ export interface Term {
   word: string
   /** Its singular or irregular plural. These match only at a word's end: "pumps" skips "pumping". */
   otherForms: string[]
+  /** The start that all forms share, so that one scan of a text finds them all. */
+  prefix: string
 }
 
 const INFLECTIONS: [ending: RegExp, replacement: string][] = [
@@ -22,28 +24,44 @@ export function createTerm(word: string): Term {
   const otherForms = INFLECTIONS.filter(([ending]) => ending.test(word)).map(
     ([ending, replacement]) => word.replace(ending, replacement)
   )
-  return { word, otherForms }
+  let prefix = word
+  while (!otherForms.every((form) => form.startsWith(prefix)))
+    prefix = prefix.slice(0, -1)
+  return { word, otherForms, prefix }
 }
 
 function isLatinLetter(character = ''): boolean {
   return character >= 'a' && character <= 'z'
 }
 
-/** Returns up to `limit` ranges of `foldedText` that match `term`, grouped by form. */
+/** Returns the length of the form of `term` that is at `start`, or 0. */
+function getMatchLength(foldedText: string, term: Term, start: number): number {
+  if (foldedText.startsWith(term.word, start)) return term.word.length
+  const otherForm = term.otherForms.find(
+    (form) =>
+      foldedText.startsWith(form, start) &&
+      !isLatinLetter(foldedText[start + form.length])
+  )
+  return otherForm?.length ?? 0
+}
+
+/** Returns the first `limit` ranges of `foldedText` that match `term`. */
 export function findTermRanges(
   foldedText: string,
   term: Term,
   limit: number
 ): TextRange[] {
   const ranges: TextRange[] = []
-  for (const form of [term.word, ...term.otherForms]) {
-    let start = foldedText.indexOf(form)
-    while (start >= 0 && ranges.length < limit) {
-      const end = start + form.length
-      if (form === term.word || !isLatinLetter(foldedText[end]))
-        ranges.push({ start, end })
-      start = foldedText.indexOf(form, end)
-    }
+  let offset = 0
+  while (ranges.length < limit) {
+    const start = foldedText.indexOf(term.prefix, offset)
+    if (start < 0) break
+    const length =
+      term.prefix === term.word
+        ? term.word.length
+        : getMatchLength(foldedText, term, start)
+    if (length > 0) ranges.push({ start, end: start + length })
+    offset = start + Math.max(length, 1)
   }
   return ranges
 }

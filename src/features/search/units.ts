@@ -32,6 +32,9 @@ export const KNOWN_UNIT_SPELLINGS = [...UNITS_BY_SPELLING.keys()]
 
 /** Returns one spelling for all forms of a unit, such as "kilogram" for "KGs". */
 export function normalizeUnit(text: string): string {
+  // Most stored units are already in a known spelling, and a search normalizes thousands.
+  const knownUnit = UNITS_BY_SPELLING.get(text)
+  if (knownUnit) return knownUnit
   const singular = foldText(text).replace(/([^s])s$/, '$1')
   return UNITS_BY_SPELLING.get(singular) ?? singular
 }
