@@ -1,4 +1,4 @@
-import { configure, render, waitFor } from '@testing-library/react-native'
+import { act, configure, render, waitFor } from '@testing-library/react-native'
 import type { PropsWithChildren } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { expect } from 'vitest'
@@ -79,5 +79,6 @@ export async function renderApp(
   await waitFor(() => expect(device.lifecycle.isSplashHidden).toBe(true), {
     timeout: 30_000,
   })
-  return { device, api, loadRecords: () => loadRecords(device) }
+  // The app keeps rendering while the records load.
+  return { device, api, loadRecords: () => act(() => loadRecords(device)) }
 }

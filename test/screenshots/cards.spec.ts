@@ -181,6 +181,10 @@ test('Card Review of a saved card', async ({
   await openCard(page)
   await capture('card-review-saved')
 
+  await pressButton(page, 'Retake')
+  await capture('card-review-retake')
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click()
+
   await pressButton(page, /^Link to recap/)
   await capture('card-review-link-recap')
 

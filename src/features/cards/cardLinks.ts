@@ -1,12 +1,6 @@
 import type { RecapView, RecordState } from '@/services/records'
 import type { LocalDatabase } from '@/services/types'
 
-export interface CardLink {
-  recapId: string
-  cardId: string
-  isLinked: boolean
-}
-
 export function listLinkedRecaps(
   recaps: RecordState['recaps'],
   cardId: string
@@ -14,16 +8,17 @@ export function listLinkedRecaps(
   return [...recaps.values()].filter(({ cardIds }) => cardIds.includes(cardId))
 }
 
-/** Does nothing if the link is already as requested, or if the recap has been deleted. */
-export async function writeCardLink(
+export async function moveCardLinks(
   database: LocalDatabase,
-  { recapId, cardId, isLinked }: CardLink
+  sourceCardId: string,
+  targetCardId: string
 ): Promise<void> {
-  const cardIds = database.store.getState().recaps.get(recapId)?.cardIds
-  if (!cardIds || cardIds.includes(cardId) === isLinked) return
-  await database.updateRecap(recapId, {
-    cardIds: isLinked
-      ? [...cardIds, cardId]
-      : cardIds.filter((id) => id !== cardId),
-  })
+  const { recaps } = database.store.getState()
+  for (const { id, cardIds } of listLinkedRecaps(recaps, sourceCardId)) {
+    await database.updateRecap(id, {
+      cardIds: cardIds.map((cardId) =>
+        cardId === sourceCardId ? targetCardId : cardId
+      ),
+    })
+  }
 }

@@ -10,6 +10,7 @@ import { useAccount, useDevice } from '@/services/hooks'
 
 import { storeScan } from './storeScan'
 import type { ScanTarget } from './storeScan'
+import { useWriteCardLink } from './useWriteCardLink'
 
 export interface CardScan {
   isBusy: boolean
@@ -19,7 +20,7 @@ export interface CardScan {
 
 /** Takes a photo through the cropper, creates its card, and calls `onCreated`. */
 export function useCardScan(
-  target: ScanTarget,
+  { recapId, ...replacement }: ScanTarget,
   onCreated: (cardId: string) => void
 ): CardScan {
   const { t } = useTranslation('cards')
@@ -28,6 +29,7 @@ export function useCardScan(
   const { database, media } = useAccount()
   const showToast = useToast()
   const awaitWrite = useLocalWrite()
+  const writeLink = useWriteCardLink()
   const [isBusy, setIsBusy] = useState(false)
   // A second tap can arrive before the render that shows `isBusy`.
   const isRunning = useRef(false)
@@ -53,8 +55,10 @@ export function useCardScan(
     const cardId = nanoid()
     const imagePath = media.getUnsentPath(cardId, 'jpg')
     if (!(await cropPhoto(uri, imagePath))) return
-    const scan = { ...target, cardId, imagePath }
-    if (await awaitWrite(storeScan(database, files, scan))) onCreated(cardId)
+    const scan = { ...replacement, cardId, imagePath }
+    if (!(await awaitWrite(storeScan(database, files, scan)))) return
+    if (recapId) await writeLink({ recapId, cardId, isLinked: true })
+    onCreated(cardId)
   }
 
   async function scanPhoto(

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useEffect, useRef } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet } from 'react-native'
@@ -28,6 +28,7 @@ import { CardPreview } from './CardPreview'
 import { DeleteCardButton } from './DeleteCardButton'
 import { LinkedRecapsRow } from './LinkedRecapsRow'
 import { ReadingStatus } from './ReadingStatus'
+import { RetakeSheet } from './RetakeSheet'
 import { useReviewGuard } from './useReviewGuard'
 
 interface CardReviewProps {
@@ -48,6 +49,7 @@ export function CardReview({
   const showToast = useToast()
   const isKeyboardVisible = useIsKeyboardVisible()
   const scrollViewRef = useRef<ScrollViewHandle>(null)
+  const [isRetakeSheetOpen, setIsRetakeSheetOpen] = useState(false)
   const form = useCardForm(card)
   const allowLeaving = useReviewGuard(card.id, isFirstReview, form.hasChanges)
   const contacts = useContactExport(card, saveAndStay)
@@ -72,12 +74,15 @@ export function CardReview({
     navigation.goBack()
   }
 
+  function openCamera(keepsDetails: boolean) {
+    setIsRetakeSheetOpen(false)
+    navigation.navigate('CardScan', { replacedCardId: card.id, keepsDetails })
+  }
+
   function retakePhoto() {
     Keyboard.dismiss()
-    navigation.navigate('CardScan', {
-      replacedCardId: card.id,
-      isReplacedCardSaved: !isFirstReview,
-    })
+    if (!isFirstReview && hasDetails(card)) setIsRetakeSheetOpen(true)
+    else openCamera(false)
   }
 
   return (
@@ -132,6 +137,12 @@ export function CardReview({
         )}
         <Button label={t('review.save')} onPress={saveAndClose} />
       </Footer>
+      {isRetakeSheetOpen && (
+        <RetakeSheet
+          onSelect={openCamera}
+          onClose={() => setIsRetakeSheetOpen(false)}
+        />
+      )}
     </>
   )
 }

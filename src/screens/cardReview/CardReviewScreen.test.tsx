@@ -202,7 +202,7 @@ describe('actions', () => {
     await openCard({}, { recaps })
     await pressControl('Link to recap')
 
-    await typeText('Search vendors, events, booths', 'turkuaz')
+    await typeText('Vendor, event or booth', 'turkuaz')
     await pressControl(/./, 'checkbox')
     await pressControl('Done')
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { IconButton, useConfirm } from '@/components'
+import { IconButton, useConfirmDeletion } from '@/components'
 import { useLocalWrite } from '@/features/recaps/useLocalWrite'
 import { useAccount } from '@/services/hooks'
 
@@ -9,16 +9,13 @@ export function DeleteCardButton({ cardId }: { cardId: string }): ReactElement {
   const { t } = useTranslation('cards')
   const { database } = useAccount()
   const awaitWrite = useLocalWrite()
-  const confirm = useConfirm()
+  const confirmDeletion = useConfirmDeletion()
 
   async function deleteCard() {
-    const isConfirmed = await confirm({
-      icon: 'trash-2',
-      tone: 'danger',
-      title: t('deletion.title'),
-      message: t('deletion.message'),
-      confirmLabel: t('delete', { ns: 'common' }),
-    })
+    const isConfirmed = await confirmDeletion(
+      t('deletion.title'),
+      t('deletion.message')
+    )
     if (isConfirmed) await awaitWrite(database.deleteCard(cardId))
   }
 

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { PixelRatio, StyleSheet, View } from 'react-native'
 
 import { FieldMessage, Icon, Input, Text } from '@/components'
 import type { InputProps } from '@/components'
@@ -17,7 +17,7 @@ interface FormRowProps extends Omit<InputProps, 'children' | 'onBlur'> {
   children?: ReactNode
 }
 
-/** A label beside its input. A value that does not fit there moves below the label. */
+/** A label beside its input. A value that does not fit there moves below the label, and wraps. */
 export function FormRow({
   label,
   error,
@@ -37,7 +37,10 @@ export function FormRow({
           variant="callout"
           weight={error ? 'semibold' : 'regular'}
           tone={error ? 'warning' : validTone}
-          style={styles.label}
+          style={[
+            styles.label,
+            { minWidth: LABEL_WIDTH * PixelRatio.getFontScale() },
+          ]}
         >
           {label}
         </Text>
@@ -47,7 +50,7 @@ export function FormRow({
             <Text
               aria-hidden
               weight="medium"
-              numberOfLines={1}
+              textBreakStrategy="simple"
               style={styles.sizer}
             >
               {props.value || props.placeholder}
@@ -56,6 +59,9 @@ export function FormRow({
               aria-label={label}
               autoComplete="off"
               autoCorrect={false}
+              multiline
+              scrollEnabled={false}
+              textAlignVertical="top"
               {...props}
               onFocus={() => setIsFocused(true)}
               onBlur={() => {
@@ -92,14 +98,21 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   // The negative margin keeps a wrapped value close to its label.
   label: {
-    minWidth: LABEL_WIDTH,
     paddingTop: PADDING,
     paddingRight: spacing.md,
     marginBottom: -spacing.lg,
   },
   field: { flexGrow: 1, maxWidth: '100%' },
-  sizer: { paddingVertical: 13, paddingRight: spacing.xxs, opacity: 0 },
-  input: { ...StyleSheet.absoluteFill, width: '100%' },
+  sizer: {
+    paddingVertical: 13,
+    paddingRight: spacing.xxs,
+    opacity: 0,
+  },
+  input: {
+    ...StyleSheet.absoluteFill,
+    width: '100%',
+    paddingTop: PADDING,
+  },
   message: { marginTop: -spacing.md, marginBottom: spacing.md },
   trailing: {
     flexDirection: 'row',

@@ -44,6 +44,8 @@ export function ReadingStatus({
     message: t(`status.${status}.message`),
   })
 
+  const retakeAction = { label: t('review.retake'), onPress: onRetake }
+
   if (card.status === 'failed') {
     const cause = DESCRIBED_FAILURES[card.errorCode ?? ''] ?? 'other'
     return (
@@ -52,7 +54,7 @@ export function ReadingStatus({
         message={t(`status.failed.${cause}`)}
         action={
           cause === 'image'
-            ? { label: t('review.retake'), onPress: onRetake }
+            ? retakeAction
             : {
                 label: t('retry', { ns: 'common' }),
                 onPress: () =>
@@ -71,7 +73,9 @@ export function ReadingStatus({
     )
   }
   if (!isAwaitingReading(card)) {
-    return isFilled ? null : <Banner {...getText('nothingRead')} />
+    return isFilled ? null : (
+      <Banner {...getText('nothingRead')} action={retakeAction} />
+    )
   }
   if (!isOnline) return <Banner icon="cloud-off" {...getText('offline')} />
   if (card.uploadDelayReason) {

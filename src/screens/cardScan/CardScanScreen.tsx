@@ -33,7 +33,7 @@ export function CardScanScreen({
     }
     // The open review switches to the new card first, which keeps what the user has typed in it.
     navigation.popTo('CardReview', { cardId }, { merge: true })
-    if (params.isReplacedCardSaved) showToast(t('review.photoReplaced'))
+    if (params.keepsDetails) showToast(t('review.photoReplaced'))
     void awaitWrite(database.deleteCard(params.replacedCardId))
   }
 

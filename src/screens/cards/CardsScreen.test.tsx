@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { describe, expect, it } from 'vitest'
 
+import { MAX_LINKED_CARD_COUNT } from '@/api/limits'
 import { buildCard, buildRecap } from '@test/builders'
 import type { FakeDevice } from '@test/fakes'
 import type { TestAccountOptions } from '@test/openTestAccount'
@@ -27,8 +28,9 @@ async function captureCard() {
   await screen.findByRole('heading', { name: 'Review card' })
 }
 
-async function retakePhoto() {
+async function retakePhoto(option?: RegExp) {
   await pressControl('Retake')
+  if (option) await pressControl(option)
   await pressControl('Capture')
   await screen.findByRole('heading', { name: 'Review card' })
 }
@@ -216,6 +218,8 @@ describe('Retake', () => {
     await pressControl(/^Mei Chen/)
 
     await pressControl('Retake')
+    await pressControl(/^Read the details again/)
+    await screen.findByText('Capture')
     await pressControl('Close')
 
     const { cards, recaps } = await loadRecords()
@@ -227,12 +231,21 @@ describe('Retake', () => {
     const { loadRecords, loadCards } = await openCards(SAVED_RECORDS)
     await pressControl(/^Mei Chen/)
 
-    await retakePhoto()
+    await retakePhoto(/^Replace only the photo/)
 
     const cards = await loadCards()
     const { recaps } = await loadRecords()
     expect(cards).toMatchObject([{ name: 'Mei Chen', isUploadPending: true }])
     expect(recaps.get('lotus')?.cardIds).toEqual([cards[0]?.id])
+  })
+
+  it('drops the details of a saved card that is to be read again', async () => {
+    const { loadCards } = await openCards(SAVED_RECORDS)
+    await pressControl(/^Mei Chen/)
+
+    await retakePhoto(/^Read the details again/)
+
+    expect(await loadCards()).toMatchObject([{ name: null, status: 'queued' }])
   })
 })
 
@@ -255,6 +268,19 @@ describe('linking from Recap Detail', () => {
 
     await screen.findByRole('checkbox', { name: /^Elif/, checked: true })
     expect(await loadCardIds()).toEqual(['mei', 'elif'])
+  })
+
+  it('refuses a link beyond the limit of a recap', async () => {
+    const cardIds = Array.from(
+      { length: MAX_LINKED_CARD_COUNT },
+      (_, index) => `card-${index}`
+    )
+    const loadCardIds = await openLinkSheet(cardIds)
+
+    await pressControl(/^Mei Chen/, 'checkbox')
+
+    await screen.findByText('Not linked. A recap can have up to 100 cards.')
+    expect(await loadCardIds()).toEqual(cardIds)
   })
 
   it('unlinks an unticked card', async () => {

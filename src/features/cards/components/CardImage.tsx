@@ -36,9 +36,16 @@ function CardImageContent({ card, variant, style }: CardImageProps) {
   const isThumbnail = variant === 'thumbnail'
   const isShown = uri !== undefined && uri !== undecodableUri
   const isMissing = !isShown && (isError || uri !== undefined)
+  const hasNotice = isMissing && !isThumbnail
 
   return (
-    <View style={[styles.frame, isThumbnail && styles.thumbnail, style]}>
+    <View
+      style={[
+        styles.frame,
+        isThumbnail && styles.thumbnail,
+        hasNotice ? styles.notice : style,
+      ]}
+    >
       {isShown && (
         <Image
           testID="card-image"
@@ -58,7 +65,7 @@ function CardImageContent({ card, variant, style }: CardImageProps) {
           tone="muted"
         />
       )}
-      {isMissing && !isThumbnail && (
+      {hasNotice && (
         <Text variant="callout" tone="muted" isCentered>
           {t(isOnline ? 'image.unavailable' : 'image.offline')}
         </Text>
@@ -74,6 +81,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.md,
     overflow: 'hidden',
   },
+  // Unlike the image, the text needs the whole width and can outgrow a card's proportions.
+  notice: { flexGrow: 1, alignSelf: 'stretch' },
   thumbnail: {
     width: 91,
     aspectRatio: CARD_ASPECT_RATIO,

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
-import { Button, CheckboxIndicator } from '@/components'
+import { CheckboxIndicator } from '@/components'
 import type { RecapView } from '@/services/records'
 
 import { filterCards } from '../listSearch'
@@ -20,7 +19,6 @@ export function LinkCardSheet({
   recap: { id: recapId, cardIds },
   onClose,
 }: LinkCardSheetProps): ReactElement {
-  const { t } = useTranslation('cards')
   const navigation = useNavigation()
   const cards = useSortedCards()
   const writeLink = useWriteCardLink()
@@ -41,14 +39,7 @@ export function LinkCardSheet({
           <CheckboxIndicator isChecked={props['aria-checked']} />
         </CardRow>
       )}
-      secondaryAction={
-        <Button
-          variant="secondary"
-          icon="scan-line"
-          label={t('scan.action')}
-          onPress={scanCard}
-        />
-      }
+      onScanCard={scanCard}
       onChange={(cardId, isLinked) => writeLink({ recapId, cardId, isLinked })}
       onClose={onClose}
     />

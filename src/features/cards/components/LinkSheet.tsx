@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState } from 'react'
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
@@ -14,6 +14,9 @@ import {
 import type { TouchableProps } from '@/components'
 import { spacing } from '@/theme'
 
+// Leaves the record in view above the sheet, and cuts a row to show that the list scrolls.
+const MAX_SHEET_HEIGHT = 590
+
 export type LinkRowProps = Pick<
   TouchableProps,
   'role' | 'hasSelectionHaptic' | 'onPress'
@@ -25,8 +28,7 @@ interface LinkSheetProps<Item> {
   linkedIds: readonly string[]
   filterItems(items: readonly Item[], query: string): readonly Item[]
   renderRow(item: Item, props: LinkRowProps): ReactElement
-  /** A button before Done. */
-  secondaryAction?: ReactNode
+  onScanCard?(): void
   onChange(id: string, isLinked: boolean): void
   onClose(): void
 }
@@ -38,7 +40,7 @@ export function LinkSheet<Item extends { id: string }>({
   linkedIds,
   filterItems,
   renderRow,
-  secondaryAction,
+  onScanCard,
   onChange,
   onClose,
 }: LinkSheetProps<Item>): ReactElement {
@@ -64,17 +66,30 @@ export function LinkSheet<Item extends { id: string }>({
     })
   }
 
+  const isEmpty = items.length === 0
   const footer = (
     <View style={styles.buttons}>
-      {secondaryAction && <View style={styles.fill}>{secondaryAction}</View>}
-      <View style={styles.fill}>
-        <Button label={t('done', { ns: 'common' })} onPress={onClose} />
-      </View>
+      {onScanCard && (
+        <Button
+          variant={isEmpty ? 'primary' : 'secondary'}
+          icon="scan-line"
+          label={t('scan.action')}
+          onPress={onScanCard}
+          style={styles.button}
+        />
+      )}
+      {!(isEmpty && onScanCard) && (
+        <Button
+          label={t('done', { ns: 'common' })}
+          onPress={onClose}
+          style={styles.button}
+        />
+      )}
     </View>
   )
   const title = t(`link.${kind}.title`)
 
-  if (items.length === 0) {
+  if (isEmpty) {
     return (
       <BottomSheet title={title} footer={footer} onClose={onClose}>
         <EmptyState
@@ -86,7 +101,13 @@ export function LinkSheet<Item extends { id: string }>({
     )
   }
   return (
-    <BottomSheet title={title} isFullHeight footer={footer} onClose={onClose}>
+    <BottomSheet
+      title={title}
+      isFullHeight
+      maxHeight={MAX_SHEET_HEIGHT}
+      footer={footer}
+      onClose={onClose}
+    >
       <SearchBar
         placeholder={t(`search.${kind}`)}
         value={query}
@@ -122,5 +143,5 @@ const styles = StyleSheet.create({
   searchBar: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
   list: { paddingHorizontal: spacing.gutter },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  fill: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  button: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 })
