@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
-import {
-  formatMoney,
-  formatQuantity,
-  inflectUnit,
-} from '@/features/recaps/amountText'
+import { formatMoney, formatQuantity } from '@/features/recaps/amountText'
+import { useRecapText } from '@/features/recaps/useRecapText'
 import { useFormatters } from '@/i18n'
 
 import type { Condition } from './conditions'
@@ -13,6 +10,7 @@ import type { Condition } from './conditions'
 export function useConditionLabel(): (condition: Condition) => string {
   const { t } = useTranslation('recaps')
   const { locale } = useFormatters()
+  const { getUnitName } = useRecapText()
 
   return ({ kind, min, max, currencies, unit }) => {
     const [firstCurrency, ...otherCurrencies] = currencies
@@ -24,7 +22,9 @@ export function useConditionLabel(): (condition: Condition) => string {
     const bounds = [min, max].filter((bound) => bound !== null)
     const unitText =
       unit &&
-      (kind === 'price' ? `/ ${unit}` : inflectUnit(unit, max ?? min ?? 0))
+      (kind === 'price'
+        ? `/ ${getUnitName(unit, 1)}`
+        : getUnitName(unit, max ?? min ?? 0))
 
     return [
       t(`kind.${kind}`),

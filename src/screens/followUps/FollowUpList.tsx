@@ -5,16 +5,18 @@ import { useTranslation } from 'react-i18next'
 
 import { SectionHeader, TextButton, useBottomInset } from '@/components'
 import type { FollowUps } from '@/features/followUps/followUps'
-import { ActionItemRow } from '@/features/recaps/components/ActionItemRow'
-import { useRecapText } from '@/features/recaps/useRecapText'
 import { useTodayKey } from '@/features/recaps/useTodayKey'
 import { useFormatters } from '@/i18n'
 import { spacing } from '@/theme'
 
-import { CardSegment } from './CardSegment'
+import { FollowUpRow } from './FollowUpRow'
 import { buildListItems } from './listItems'
 import type { ListItem } from './listItems'
+import { useDebouncedValue } from './useDebouncedValue'
 import { VendorRow } from './VendorRow'
+
+// If a ticked row moved at once, a double tap would also tick the row that replaces it.
+const REORDER_DELAY_MS = 700
 
 interface FollowUpListProps {
   followUps: FollowUps
@@ -26,14 +28,14 @@ export function FollowUpList({
   header,
 }: FollowUpListProps): ReactElement {
   const { t } = useTranslation('followUps')
-  const { getTitle } = useRecapText()
-  const { formatDayLabel, formatNumber } = useFormatters()
+  const { formatNumber } = useFormatters()
   const bottomInset = useBottomInset()
   const todayKey = useTodayKey()
   const [isDoneShown, setIsDoneShown] = useState(true)
+  const listedFollowUps = useDebouncedValue(followUps, REORDER_DELAY_MS)
   const items = useMemo(
-    () => buildListItems(followUps, isDoneShown),
-    [followUps, isDoneShown]
+    () => buildListItems(listedFollowUps, isDoneShown),
+    [listedFollowUps, isDoneShown]
   )
 
   function renderRow(row: ListItem) {
@@ -49,19 +51,7 @@ export function FollowUpList({
         </SectionHeader>
       )
     }
-    const { item, recap } = row
-    const origin = item.done
-      ? getTitle(recap)
-      : [recap.event, formatDayLabel(recap.dayKey)].filter(Boolean).join(' · ')
-    return (
-      <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
-        <ActionItemRow
-          item={item}
-          recapDayKey={recap.dayKey}
-          caption={row.isFromOtherRecap ? origin : undefined}
-        />
-      </CardSegment>
-    )
+    return <FollowUpRow row={row} />
   }
 
   return (

@@ -1,12 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, onTestFinished, vi } from 'vitest'
 
 import { buildActionItem, buildRecapView } from '@test/builders'
 import { renderApp } from '@test/renderApp'
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }))
-}
+import { pressControl } from '@test/screenHelpers'
 
 async function openFollowUps(items, options = {}) {
   const actionItems = items.map((item) => buildActionItem(item))
@@ -14,7 +11,7 @@ async function openFollowUps(items, options = {}) {
     recaps: [buildRecapView({ id: 'recap', actionItems })],
     ...options,
   })
-  await pressButton(/follow-up/)
+  await pressControl(/follow-up/)
   await screen.findAllByRole('checkbox')
   return app
 }
@@ -45,6 +42,18 @@ describe('FollowUpsScreen', () => {
     ).toBeOnTheScreen()
   })
 
+  it('keeps a ticked item in its position during a double tap', async () => {
+    await openFollowUps([{}])
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
+    onTestFinished(() => void vi.useRealTimers())
+
+    await fireEvent.press(screen.getByRole('checkbox'))
+    await act(() => vi.advanceTimersByTimeAsync(300))
+
+    expect(screen.getByRole('checkbox')).toBeChecked()
+    expect(screen.queryByRole('heading', { name: 'Done' })).toBeNull()
+  })
+
   it('reopens an item that is unticked', async () => {
     await openFollowUps([{ done: true }])
 
@@ -56,7 +65,7 @@ describe('FollowUpsScreen', () => {
   it('hides the completed items', async () => {
     await openFollowUps([{ done: true }])
 
-    await pressButton('Hide')
+    await pressControl('Hide')
 
     await waitFor(() => expect(screen.queryByRole('checkbox')).toBeNull())
   })
@@ -64,7 +73,7 @@ describe('FollowUpsScreen', () => {
   it('opens the recap from its vendor', async () => {
     await openFollowUps([{}])
 
-    await pressButton(/Lotus Gems.*Booth B12/)
+    await pressControl(/Lotus Gems.*Booth B12/)
 
     expect(
       await screen.findByRole('button', { name: 'Delete recap' })

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Icon, Text, Touchable } from '@/components'
+import { ContextLine } from '@/features/recaps/components/ContextLine'
 import { HighlightChip } from '@/features/recaps/components/HighlightChip'
 import { useRecapText } from '@/features/recaps/useRecapText'
 import { useFormatters } from '@/i18n'
@@ -34,11 +35,10 @@ export function VendorRow({ recap }: { recap: RecapView }): ReactElement {
             <Text variant="headline" numberOfLines={1}>
               {getTitle(recap)}
             </Text>
-            <Text variant="callout" tone="muted" numberOfLines={2}>
-              {[location, formatDayLabel(recap.dayKey)]
-                .filter(Boolean)
-                .join(' · ')}
-            </Text>
+            <ContextLine
+              location={location}
+              time={formatDayLabel(recap.dayKey)}
+            />
           </View>
           {price && <HighlightChip highlight={price} />}
         </View>
@@ -52,11 +52,11 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    marginRight: -spacing.xs,
+    gap: spacing.xs,
+    marginRight: -spacing.sm,
     paddingVertical: spacing.lg,
   },
-  // A price that would leave the names less than their basis moves below them.
+  // A price that does not fit beside the names moves below them.
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: spacing.xxs },
+  names: { flexGrow: 1, maxWidth: '100%', gap: spacing.xxs },
 })

@@ -1,17 +1,19 @@
 import type { FollowUp, FollowUps } from '@/features/followUps/followUps'
 import type { RecapView } from '@/services/records'
 
+export interface FollowUpListItem extends FollowUp {
+  type: 'followUp'
+  id: string
+  /** The item is not from the recap that its group's header shows. */
+  isFromOtherRecap: boolean
+  isFirst: boolean
+  isLast: boolean
+}
+
 export type ListItem =
   | { type: 'vendor'; id: string; recap: RecapView }
   | { type: 'doneHeader'; id: string; count: number }
-  | (FollowUp & {
-      type: 'followUp'
-      id: string
-      /** The item is not from the recap that its group's header shows. */
-      isFromOtherRecap: boolean
-      isFirst: boolean
-      isLast: boolean
-    })
+  | FollowUpListItem
 
 /** Flattens the cards into rows, so that a card of any length is virtualized. */
 export function buildListItems(

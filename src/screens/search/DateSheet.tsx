@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { BottomSheet, Button, Calendar, Text } from '@/components'
+import { BottomSheet, Button, Calendar, OptionRow, Text } from '@/components'
 import { useRecapDays } from '@/features/recaps/useRecapDays'
 import {
   createPresetFilter,
@@ -12,7 +12,6 @@ import {
 } from '@/features/search/dateFilter'
 import type { DateFilter } from '@/features/search/dateFilter'
 
-import { OptionRow } from './OptionRow'
 import { useDayRangeLabel } from './useDayRangeLabel'
 
 interface DateSheetProps {

@@ -3,11 +3,9 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { BottomSheet } from '@/components'
+import { BottomSheet, OptionRow } from '@/components'
 import { listEvents } from '@/features/settings/events'
 import { useRecords } from '@/services/hooks'
-
-import { OptionRow } from './OptionRow'
 
 interface EventSheetProps {
   selectedEvent: string | null

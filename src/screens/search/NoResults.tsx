@@ -23,7 +23,11 @@ interface NoResultsProps {
   onClearFilters(): void
 }
 
-function selectAdvice([condition, secondCondition]: Condition[]) {
+function selectAdvice(
+  [condition, secondCondition]: Condition[],
+  words: string
+) {
+  if (words === '') return 'withoutWords'
   if (!condition) return 'words'
   if (secondCondition || condition.kind === 'moq') return 'limits'
   if (condition.min === null) return 'higherPrice'
@@ -49,7 +53,7 @@ export function NoResults({
         // Without the icon, the offers fit above the keyboard.
         icon={isKeyboardVisible ? undefined : 'search-x'}
         title={t('empty.title')}
-        message={t(`empty.advice.${selectAdvice(conditions)}`)}
+        message={t(`empty.advice.${selectAdvice(conditions, words)}`)}
         style={styles.emptyState}
       >
         <View style={styles.actions}>

@@ -6,15 +6,12 @@ import { MarkedText, Touchable } from '@/components'
 import { getTextDirection } from '@/features/languages/languages'
 import { HighlightChip } from '@/features/recaps/components/HighlightChip'
 import { StatusBadge } from '@/features/recaps/components/StatusBadge'
-import { useRecapText } from '@/features/recaps/useRecapText'
 import { describeResult } from '@/features/search/describeResult'
-import { markTerms } from '@/features/search/markTerms'
 import type { Query } from '@/features/search/parseQuery'
 import type { SearchDocument } from '@/features/search/searchIndex'
-import { useFormatters } from '@/i18n'
 import { createThemedStyles, spacing } from '@/theme'
 
-import { ResultPrice } from './ResultPrice'
+import { ResultHeading } from './ResultHeading'
 
 interface ResultRowProps {
   document: SearchDocument
@@ -28,38 +25,16 @@ export function ResultRow({
   onPress,
 }: ResultRowProps): ReactElement {
   const styles = useStyles()
-  const { getTitle } = useRecapText()
-  const { formatDayLabel } = useFormatters()
   const { price, chips, excerpt, isFromOriginal } = useMemo(
     () => describeResult(document, query),
     [document, query]
   )
   const { recap } = document
-  const title = getTitle(recap)
   const isReady = recap.status === 'ready'
 
   return (
     <Touchable feedback="fade" onPress={onPress} style={styles.row}>
-      <View style={styles.heading}>
-        <View style={styles.names}>
-          <MarkedText
-            variant="headline"
-            numberOfLines={2}
-            text={title}
-            ranges={markTerms(title, query.terms)}
-          />
-          <MarkedText
-            variant="callout"
-            tone="muted"
-            numberOfLines={2}
-            text={[recap.event, formatDayLabel(recap.dayKey)]
-              .filter(Boolean)
-              .join(' · ')}
-            ranges={markTerms(recap.event ?? '', query.terms)}
-          />
-        </View>
-        {price && <ResultPrice price={price} />}
-      </View>
+      <ResultHeading recap={recap} terms={query.terms} price={price} />
       {excerpt.text !== '' && (
         <MarkedText
           {...excerpt}
@@ -90,15 +65,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.border.default,
   },
-  // A price that would leave the names less than their basis moves below them.
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: spacing.lg,
-    rowGap: spacing.md,
-  },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: spacing.xxs },
   excerpt: { lineHeight: 24 },
   chips: {
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { PixelRatio, View } from 'react-native'
 
 import { Text, Touchable } from '@/components'
 import { HighlightChip } from '@/features/recaps/components/HighlightChip'
@@ -11,6 +11,7 @@ import { selectPreviewContent } from '@/features/summary/preview'
 import type { RecapView } from '@/services/records'
 import { createThemedStyles, spacing } from '@/theme'
 
+const TIME_WIDTH = 41
 // With less room than this beside it, the price moves to a line of its own.
 const MIN_NAMES_WIDTH = 120
 
@@ -44,7 +45,12 @@ export const PreviewRow = memo(function PreviewRow({
         }
         style={styles.content}
       >
-        <Text variant="callout" tone="muted" isTabular style={styles.time}>
+        <Text
+          variant="callout"
+          tone="muted"
+          isTabular
+          style={{ minWidth: TIME_WIDTH * PixelRatio.getFontScale() }}
+        >
           {/* "AM" or "PM" goes below the digits, so that the names stay aligned. */}
           {getTime(recap).replace(' ', '\n')}
         </Text>
@@ -88,7 +94,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: 71,
     paddingVertical: spacing.lg,
   },
-  time: { minWidth: 41 },
   columns: {
     flex: 1,
     flexDirection: 'row',

@@ -8,7 +8,7 @@ import { useFormatters } from '@/i18n'
 import { createThemedStyles, MIN_TARGET_SIZE, radii, spacing } from '@/theme'
 
 // Seven columns leave no room for larger text.
-const MAX_CELL_FONT_SCALE = 1.3
+const MAX_CELL_FONT_SCALE = 1.2
 
 interface WeekStripProps {
   weekDayKeys: readonly string[]
