@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test'
 
 import type { DevServer, TestAccount } from '../support/devServer'
 import { expect, test } from './support/fixtures'
+import { getButton } from './support/locators'
 
 // What the development server's card reader returns for any image.
 const CONTACT = {
@@ -15,10 +16,6 @@ const CONTACT = {
   website: 'neeltara.example',
 }
 const CARD_ROW = /^Ruwan Perera/
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true })
-}
 
 function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true })

@@ -2,29 +2,20 @@ import type { Page } from '@playwright/test'
 
 import { buildActionItem, buildRecap } from '../builders'
 import { expect, test } from '../screenshots/support/fixtures'
+import { getButton } from './support/locators'
 import type { Phone } from './support/phone'
 
 // The fake models answer the first Hindi recap with sapphire at 28, and the first English one at 35.
 const VENDOR_AT_28 = /Neeltara Gems/
 const VENDOR_AT_35 = /Copper Wren Minerals/
 
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true })
-}
-
 function getResults(page: Page) {
   return page.getByRole('button', { name: /per carat/ })
 }
 
-async function recordReadyRecap(phone: Phone) {
-  await phone.recordRecap(30)
-  await expect(getButton(phone.page, 'Edit highlights')).toBeVisible()
-  await getButton(phone.page, 'Back').click()
-}
-
 async function openWithRecapAt28(phone: Phone) {
   const account = await phone.openSignedIn({ preferredLanguage: 'hi' })
-  await recordReadyRecap(phone)
+  await phone.recordReadyRecap()
   return account
 }
 
@@ -38,11 +29,11 @@ test('acceptance 6: "sapphire under 30" returns only the recap at 28', async ({
   phone,
 }) => {
   await phone.openSignedIn()
-  await recordReadyRecap(phone)
+  await phone.recordReadyRecap()
   await page.getByRole('button', { name: /^Recording language/ }).click()
   await page.getByRole('searchbox').fill('Hindi')
   await page.getByRole('radio', { name: /^Hindi/ }).click()
-  await recordReadyRecap(phone)
+  await phone.recordReadyRecap()
   await searchFor(page, 'sapphire')
   await expect(getResults(page).filter({ hasText: VENDOR_AT_35 })).toBeVisible()
 

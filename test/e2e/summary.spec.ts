@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test'
 
 import type { DevServer, TestAccount } from '../support/devServer'
 import { expect, test } from './support/fixtures'
-import { createPhone, type Phone } from './support/phone'
+import { getButton } from './support/locators'
+import { createPhone } from './support/phone'
 
 const RECIPIENT = 'meera.shah@lumora.example'
 const SENT_TOAST = `Summary sent to ${RECIPIENT}`
@@ -10,16 +11,6 @@ const SENT_TOAST = `Summary sent to ${RECIPIENT}`
 interface Transcripts {
   transcriptOriginal: string
   transcriptEnglish: string
-}
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true })
-}
-
-async function recordReadyRecap(phone: Phone) {
-  await phone.recordRecap(30)
-  await expect(getButton(phone.page, 'Edit highlights')).toBeVisible()
-  await getButton(phone.page, 'Back').click()
 }
 
 async function openSummary(page: Page) {
@@ -49,8 +40,8 @@ test('acceptance 10: the email has both transcripts of both recaps', async ({
   server,
 }) => {
   const account = await phone.openSignedIn({ preferredLanguage: 'hi' })
-  await recordReadyRecap(phone)
-  await recordReadyRecap(phone)
+  await phone.recordReadyRecap()
+  await phone.recordReadyRecap()
   await openSummary(page)
 
   await getButton(page, 'Send summary').click()
@@ -73,7 +64,7 @@ test('an SMTP refusal is reported, and a retry delivers the summary', async ({
   server,
 }) => {
   const account = await phone.openSignedIn()
-  await recordReadyRecap(phone)
+  await phone.recordReadyRecap()
   await openSummary(page)
   await server.setSmtpRefusal(true)
   await getButton(page, 'Send summary').click()
@@ -92,7 +83,7 @@ test('a double tap and a lost response deliver one email', async ({
   server,
 }) => {
   const account = await phone.openSignedIn()
-  await recordReadyRecap(phone)
+  await phone.recordReadyRecap()
   await openSummary(page)
   await page.route(
     '**/api/summaries',
@@ -114,7 +105,7 @@ test('the recipient, its error and Send stay visible above the keyboard of a sma
   phone,
 }) => {
   await phone.openSignedIn()
-  await recordReadyRecap(phone)
+  await phone.recordReadyRecap()
   await openSummary(page)
   await page.getByLabel('Send to').fill('meera')
   await getButton(page, 'Send summary').click()
