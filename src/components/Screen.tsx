@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useTheme } from '@/theme'
 
+import { DoubleTapGuard } from './DoubleTapGuard'
 import { useBottomInset } from './useBottomInset'
 
 interface ScreenProps {
@@ -35,6 +36,7 @@ export function Screen({
       style={[styles.fill, { backgroundColor: colors.bg[background] }]}
     >
       <View style={[styles.fill, safeAreaPadding]}>{children}</View>
+      <DoubleTapGuard />
     </KeyboardAvoidingView>
   )
 }

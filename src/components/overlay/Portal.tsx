@@ -13,6 +13,8 @@ import type { StoreApi } from 'zustand'
 
 import { durationsMs } from '@/theme'
 
+import { DoubleTapGuard } from '../DoubleTapGuard'
+
 // Overlays are views above the navigator, not native Modals: iOS presents only one Modal per view
 // controller, and a Modal would cover toasts and block the system's share sheet and pickers.
 
@@ -120,11 +122,13 @@ function LayerView({
       style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
     >
       <IsClosingContext value={isClosing}>{content}</IsClosingContext>
+      <DoubleTapGuard />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  closing: { pointerEvents: 'none' },
+  // A second tap on the button that closed the layer must not reach the screen below.
+  closing: { pointerEvents: 'box-only' },
 })
