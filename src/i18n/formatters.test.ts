@@ -19,7 +19,7 @@ afterEach(() => {
 describe('formatDay', () => {
   it.each([
     ['en-US', 'Wed 10 Mar'],
-    ['es-MX', 'mié 10 mar'],
+    ['es-MX', 'mié, 10 mar'],
     ['zh-Hans-CN', '3月10日 周三'],
     ['hi-IN', 'बुध 10 मार्च'],
   ])('formats a dayKey as a local day in %s', (languageTag, expected) => {
@@ -44,6 +44,10 @@ describe('formatDayLabel', () => {
   ])('labels %s as "%s"', (dayKey, expected) => {
     expect(createFormattersFor('en').formatDayLabel(dayKey)).toBe(expected)
   })
+})
+
+it('capitalizes a Spanish month heading', () => {
+  expect(createFormattersFor('es').formatMonth('2027-03-10')).toBe('Marzo 2027')
 })
 
 describe('formatTime', () => {

@@ -28,7 +28,15 @@ const DATE_FORMATS: Record<
     locale: enUS,
     patterns: { ...DAY_FIRST_PATTERNS, fullDay: 'EEEE d MMMM yyyy' },
   },
-  es: { locale: es, patterns: DAY_FIRST_PATTERNS },
+  es: {
+    locale: es,
+    // "mar" is both Tuesday and March, so a comma separates the weekday.
+    patterns: {
+      ...DAY_FIRST_PATTERNS,
+      day: 'EEE, d MMM',
+      dayWithYear: 'EEE, d MMM yyyy',
+    },
+  },
   hi: {
     locale: hi,
     patterns: { ...DAY_FIRST_PATTERNS, fullDay: 'EEEE, d MMMM yyyy' },
@@ -63,7 +71,7 @@ export interface Formatters {
   formatDate(date: DateInput): string
   /** "Wednesday 10 March 2027" */
   formatFullDay(date: DateInput): string
-  /** "March 2027" */
+  /** "March 2027", capitalized as a heading. */
   formatMonth(date: DateInput): string
   /** "Wed" */
   formatWeekday(date: DateInput): string
@@ -109,7 +117,10 @@ export function createFormatters({
       formatRelativeDay(date) ?? formatByYear(date, patterns.date),
     formatDate: formatWith(patterns.date),
     formatFullDay: formatWith(patterns.fullDay),
-    formatMonth: formatWith(patterns.month),
+    formatMonth: (date) =>
+      formatWith(patterns.month)(date).replace(/^./, (initial) =>
+        initial.toUpperCase()
+      ),
     formatWeekday: formatWith('EEE'),
     formatTime: formatWith(uses24HourClock ? 'HH:mm' : patterns.time12),
     formatNumber: (value) => numberFormat.format(value),

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 
 import { expect, test } from './support/fixtures'
 
-const SAPPHIRE_PRICE = 'US$28 / carat, Ceylon sapphire'
+const SAPPHIRE_PRICE = '$28 / carat, Ceylon sapphire'
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).first()
@@ -126,9 +126,7 @@ test.describe('a ready Hindi recap', () => {
   }) => {
     await editTranscript(page, 'Hindi', '28', '31')
 
-    await expect(
-      getButton(page, 'US$31 / carat, Ceylon sapphire')
-    ).toBeVisible()
+    await expect(getButton(page, '$31 / carat, Ceylon sapphire')).toBeVisible()
     await expect(getText(page, '31 dollars per carat')).toBeVisible()
     await expect(getButton(page, SAPPHIRE_PRICE)).toBeHidden()
   })
@@ -139,9 +137,7 @@ test.describe('a ready Hindi recap', () => {
     await editTranscript(page, 'English', '50 carats', '80 carats')
 
     await expect(getButton(page, 'MOQ 80 carats')).toBeVisible()
-    await expect(
-      getButton(page, 'US$26 / carat, Ceylon sapphire')
-    ).toBeVisible()
+    await expect(getButton(page, '$26 / carat, Ceylon sapphire')).toBeVisible()
     await expect(getButton(page, SAPPHIRE_PRICE)).toBeHidden()
   })
 
@@ -153,7 +149,7 @@ test.describe('a ready Hindi recap', () => {
     await phone.setAirplaneMode(true)
     await correctSapphirePrice(page, '2,50')
     await expect(
-      getButton(page, 'US$2.50 / carat, Ceylon sapphire')
+      getButton(page, '$2.50 / carat, Ceylon sapphire')
     ).toBeVisible()
 
     await phone.setAirplaneMode(false)
@@ -162,7 +158,7 @@ test.describe('a ready Hindi recap', () => {
     await secondPhone.open()
     await secondPhone.signIn(credentials)
     await expect(getButton(secondPhone.page, /^Neeltara Gems/)).toContainText(
-      'US$2.50'
+      '$2.50'
     )
   })
 })

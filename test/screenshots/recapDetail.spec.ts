@@ -102,8 +102,9 @@ test('ready, scrolled and playing', async ({
   await capture('detail-ready')
 
   await page.getByRole('slider').click()
-  await pressButton(page, /^US\$28/)
+  await pressButton(page, /^\$28/)
   await expect(page.getByTestId('marked-text')).toBeInViewport()
+  await expect(page.getByTestId('pinned-highlights')).toHaveCSS('opacity', '1')
   await capture('detail-scrolled')
 })
 
@@ -119,7 +120,7 @@ test('several prices and their editor', async ({
   await pressButton(page, 'Edit highlights')
   await capture('detail-highlight-list')
 
-  await pressButton(page, /^US\$24/)
+  await pressButton(page, /^\$24/)
   await capture('detail-edit-highlight')
 
   await pressButton(page, /^Currency/)

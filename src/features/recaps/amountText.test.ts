@@ -7,6 +7,10 @@ import { formatAmountInput, formatMoney, inflectUnit } from './amountText'
 describe('formatMoney', () => {
   it.each([
     [28, 'USD', 'en', '$28'],
+    [28, 'USD', 'en-GB', '$28'],
+    [28, 'USD', 'zh-CN', '$28'],
+    [28, 'USD', 'es-ES', '28\u00a0$'],
+    [28, 'USD', 'en-SG', 'US$28'],
     [6.4, 'USD', 'en', '$6.40'],
     [0.004, 'USD', 'en', '$0.004'],
     [14_500, 'USD', 'en', '$14,500'],

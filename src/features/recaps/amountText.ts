@@ -9,6 +9,10 @@ const INVARIANT_UNIT =
   /^([a-z]{1,2}|sqm|sqft|cbm|kwh|gsm|pcs|doz|dozen|gross|each|jin)$/i
 const HEAD_NOUN = /(?<=^| )[a-z]+(?= of |$)/i
 
+/** Regions where a bare "$" means the local dollar or peso. 419 is Latin America. */
+const LOCAL_DOLLAR_LOCALE =
+  /-(419|AG|AR|AU|BB|BM|BN|BR|BS|BZ|CA|CL|CO|CU|DM|DO|FJ|GD|GY|HK|JM|KI|KN|KY|LC|LR|MO|MX|NA|NI|NZ|SB|SG|SR|TT|TW|UY|VC|WS)$/
+
 // Constructing a formatter costs far more than using one, and each list row needs several.
 const numberFormats = new Map<string, Intl.NumberFormat>()
 
@@ -34,10 +38,11 @@ export function formatMoney(
   currency: string | null,
   locale: string
 ): string {
-  return formatNumber(amount, locale, {
+  const text = formatNumber(amount, locale, {
     ...(currency !== null && { style: 'currency', currency }),
     minimumFractionDigits: Number.isInteger(amount) ? 0 : 2,
   })
+  return LOCAL_DOLLAR_LOCALE.test(locale) ? text : text.replace('US$', '$')
 }
 
 export function formatQuantity(amount: number, locale: string): string {

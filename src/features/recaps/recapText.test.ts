@@ -55,6 +55,25 @@ describe('getHighlightLabel', () => {
   })
 })
 
+describe('getUnitName', () => {
+  it.each([
+    ['es', 'carat', 1, 'quilate'],
+    ['es', 'carat', 50, 'quilates'],
+    ['zh', 'meter', 500, '米'],
+    ['es', 'bale', 2, 'bales'],
+  ])(
+    'names in %s the unit %j for %d as %j',
+    (language, unit, count, expected) => {
+      const { getUnitName } = createRecapText(
+        createI18n([language]).getFixedT(null, 'recaps'),
+        createFormatters({ languageTags: [language], uses24HourClock: true })
+      )
+
+      expect(getUnitName(unit, count)).toBe(expected)
+    }
+  )
+})
+
 describe('buildShareText', () => {
   it('lists the context, the highlights, the dated action items and the English text', () => {
     const recap = buildRecapView({

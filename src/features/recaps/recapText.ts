@@ -18,6 +18,25 @@ const DESCRIBED_ERROR_CODES = [
   'interrupted',
 ] as const
 
+/** Extracted units are English. Any other unit is shown as extracted. */
+const TRANSLATED_UNITS = [
+  'carat',
+  'gram',
+  'ton',
+  'meter',
+  'yard',
+  'piece',
+  'unit',
+  'pair',
+  'set',
+  'roll',
+  'machine',
+  'metre',
+  'kilogram',
+  'tonne',
+  'strand',
+] as const
+
 /** A booth that the user typed as "Booth 12" or "Hall 3, stand 12" needs no prefix. */
 const LABELLED_BOOTH = /^(booth|stand|stall|hall)\b|展位|बूथ/i
 
@@ -40,6 +59,8 @@ export interface RecapText {
   getFailureTitle(
     recap: Pick<Recap, 'status' | 'failedStep' | 'errorCode'>
   ): string
+  /** "carat" or "carats", in the interface language if it is a common unit. */
+  getUnitName(unit: string, count: number): string
   getAmountParts(highlight: AmountHighlight): AmountParts
   /** "$28 / carat", "MOQ 50 carats", or the text of a highlight without an amount. */
   getHighlightValue(highlight: Highlight): string
@@ -71,15 +92,20 @@ export function createRecapText(
       return t(`failure.${code ?? 'other'}`, { step })
     },
 
+    getUnitName(unit, count) {
+      const key = TRANSLATED_UNITS.find((name) => name === unit)
+      return key ? t(`unit.${key}`, { count }) : inflectUnit(unit, count)
+    },
+
     getAmountParts({ kind, amount, currency, unit }) {
       return kind === 'price' || currency !== null
         ? {
             amount: formatMoney(amount, currency, locale),
-            suffix: unit ? ` / ${unit}` : '',
+            suffix: unit ? ` / ${text.getUnitName(unit, 1)}` : '',
           }
         : {
             amount: formatQuantity(amount, locale),
-            suffix: unit ? ` ${inflectUnit(unit, amount)}` : '',
+            suffix: unit ? ` ${text.getUnitName(unit, amount)}` : '',
           }
     },
 
