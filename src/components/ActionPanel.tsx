@@ -49,7 +49,11 @@ export function PanelSecondaryButton({
 }: PanelSecondaryButtonProps): ReactElement {
   const styles = useStyles()
   return (
-    <Touchable aria-label={label} {...props} style={[styles.secondary, style]}>
+    <Touchable
+      aria-label={label}
+      {...props}
+      style={[styles.secondary, !hasChevron && styles.wrapping, style]}
+    >
       <Icon name={icon} tone="muted" />
       <Text weight="semibold" numberOfLines={1} style={styles.secondaryLabel}>
         {label}
@@ -84,16 +88,23 @@ const useStyles = createThemedStyles(({ colors, shadow }) => ({
     backgroundColor: colors.bg.raised,
     boxShadow: shadow,
   },
-  primary: { flex: 1 },
+  primary: {
+    flexGrow: 1,
+    minWidth: '45%',
+    maxWidth: '70%',
+  },
   secondary: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    maxWidth: '45%',
+    justifyContent: 'center',
+    flexShrink: 1,
+    columnGap: spacing.sm,
     minHeight: 56,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.lg,
     borderRadius: radii.panel - spacing.md,
     backgroundColor: colors.bg.muted,
   },
+  // An action's label moves below its icon before it is truncated.
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', paddingHorizontal: 10 },
   secondaryLabel: { flexShrink: 1 },
 }))

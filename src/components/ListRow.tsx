@@ -14,6 +14,8 @@ import { Touchable } from './Touchable'
 interface ListRowProps {
   title: string
   subtitle?: string
+  /** Keeps an email address on one line, since it has no place to break. */
+  isSubtitleTruncated?: boolean
   /** Muted text at the trailing edge. */
   value?: string
   /** `loader-circle` rotates. */
@@ -31,6 +33,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  isSubtitleTruncated,
   value,
   icon,
   tone,
@@ -48,7 +51,7 @@ export function ListRow({
         icon && <Icon name={icon} tone={iconTone} />
       )}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={children ? styles.contentWidth : styles.fullWidth}>
           <View style={styles.titleLine}>
             <Text weight="medium" tone={tone} style={styles.shrinking}>
               {title}
@@ -60,7 +63,12 @@ export function ListRow({
             )}
           </View>
           {subtitle !== undefined && (
-            <Text variant="callout" tone="muted">
+            <Text
+              variant="callout"
+              tone="muted"
+              numberOfLines={isSubtitleTruncated ? 1 : undefined}
+              ellipsizeMode="middle"
+            >
               {subtitle}
             </Text>
           )}
@@ -96,16 +104,18 @@ const styles = StyleSheet.create({
     minHeight: 53,
     paddingHorizontal: spacing.xl,
   },
-  // Wide `children` move below the text when they would leave it less than its basis.
-  // Yoga ignores the basis of a row's only flexible child if that child can also shrink.
+  // `children` that do not fit beside the text move below it.
   body: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.lg,
+    paddingVertical: 10,
   },
-  text: { flexGrow: 1, flexBasis: 140, paddingVertical: 10 },
+  contentWidth: { maxWidth: '100%' },
+  fullWidth: { width: '100%' },
   // A value that does not fit beside the title moves below it.
   titleLine: {
     flexDirection: 'row',

@@ -20,21 +20,38 @@ interface SearchBarProps extends Omit<InputProps, 'style'> {
   style?: StyleProp<ViewStyle>
 }
 
-export function SearchBar({ style, ...props }: SearchBarProps): ReactElement {
+export function SearchBar({
+  placeholder,
+  style,
+  ...props
+}: SearchBarProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
   return (
     <View style={[styles.bar, style]}>
       <Icon name="search" tone="muted" />
-      <Input
-        role="searchbox"
-        aria-label={props.placeholder}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        {...props}
-        style={styles.input}
-      />
+      <View style={styles.field}>
+        {/* Android clips an input's own placeholder without an ellipsis. */}
+        {props.value === '' && (
+          <Text
+            aria-hidden
+            tone="muted"
+            numberOfLines={1}
+            style={styles.placeholder}
+          >
+            {placeholder}
+          </Text>
+        )}
+        <Input
+          role="searchbox"
+          aria-label={placeholder}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+          {...props}
+          style={styles.input}
+        />
+      </View>
       {props.value !== '' && (
         <IconButton
           icon="circle-x"
@@ -86,6 +103,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.field,
     backgroundColor: colors.bg.muted,
   },
-  input: { flex: 1, minHeight: HEIGHT },
+  field: { flex: 1, justifyContent: 'center' },
+  placeholder: {
+    position: 'absolute',
+    left: 0,
+    right: spacing.lg,
+    pointerEvents: 'none',
+  },
+  input: { minHeight: HEIGHT },
   label: { flex: 1, paddingRight: spacing.lg },
 }))

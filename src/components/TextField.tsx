@@ -17,6 +17,8 @@ const HORIZONTAL_PADDING = 15
 export interface TextFieldProps extends Omit<InputProps, 'style'> {
   label: string
   error?: string
+  /** Marks the field as `error` does, for a message that is shown elsewhere. */
+  isInvalid?: boolean
   /** Shown below the field while there is no error. */
   hint?: string
   /** An `IconButton` inside the field. */
@@ -29,6 +31,7 @@ export interface TextFieldProps extends Omit<InputProps, 'style'> {
 export function TextField({
   label,
   error,
+  isInvalid = !!error,
   hint,
   trailing,
   isClearable,
@@ -49,7 +52,7 @@ export function TextField({
           style={[
             styles.border,
             isFocused && styles.focusedBorder,
-            !!error && styles.invalidBorder,
+            isInvalid && styles.invalidBorder,
           ]}
         />
         <View style={styles.column}>
@@ -62,7 +65,7 @@ export function TextField({
           >
             <Text
               variant="caption"
-              tone={error ? 'warning' : 'muted'}
+              tone={isInvalid ? 'warning' : 'muted'}
               numberOfLines={1}
             >
               {label}

@@ -4,13 +4,10 @@ import { readFile } from 'node:fs/promises'
 import type { Page } from '@playwright/test'
 
 import { expect, test } from './support/fixtures'
+import { getButton } from './support/locators'
 import type { Phone } from './support/phone'
 
 const VENDOR_NAME = 'Zarvan Pearls'
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true })
-}
 
 function getRecapRow(page: Page) {
   return getButton(page, new RegExp(`^${VENDOR_NAME}`))

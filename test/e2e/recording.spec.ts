@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test'
 
 import { expect, test } from './support/fixtures'
+import { getButton } from './support/locators'
 
 const EMPTY_TEXT = 'No recaps yet — tap Record after your first booth.'
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true })
-}
 
 function getRecapRows(page: Page) {
   return page.getByRole('button', { name: /\d:\d\d.*(Queued|Ready)/ })

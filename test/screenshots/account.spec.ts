@@ -118,6 +118,48 @@ test('expired session', async ({ page, phone, capture }) => {
   await capture('sign-in-expired')
 })
 
+test('settings with a rejected change', async ({
+  page,
+  openWithRecords,
+  capture,
+}) => {
+  const recap = buildRecap({ vendorName: 'Kandara Gems' })
+  await openWithRecords({ settings: SETTINGS, recaps: [recap] })
+  await page.route('**/api/sync', (route) => {
+    if (route.request().method() !== 'POST') return route.fallback()
+    const error = { code: 'text_too_long', message: 'Too long.' }
+    return route.fulfill({
+      json: {
+        recaps: [{ id: recap.id, outcome: 'rejected', error }],
+        highlights: [],
+        actionItems: [],
+        cards: [],
+        serverTime: '2027-03-10T14:40:00Z',
+      },
+    })
+  })
+  await clickButton(page, /^Kandara Gems/)
+  await clickButton(page, 'Edit details')
+  await page.getByRole('textbox', { name: 'Booth' }).fill('B-214')
+  await clickButton(page, 'Save')
+  await expect(page.getByText('A change is only on this phone')).toBeVisible()
+  await capture('detail-rejected-change')
+
+  await clickButton(page, 'Back')
+  await openSettings(page)
+  await page.getByText('Saved on this phone only').scrollIntoViewIfNeeded()
+  await capture('settings-rejected-change')
+})
+
+test('recovery screen', async ({ page, openWithRecords, capture }) => {
+  await openWithRecords()
+  // The language picker sorts its names while it renders, so it throws without a collator.
+  await page.evaluate(() => Reflect.deleteProperty(Intl, 'Collator'))
+  await clickButton(page, /^Recording language/)
+  await expect(page.getByRole('button', { name: 'Reload' })).toBeVisible()
+  await capture('recovery')
+})
+
 for (const locale of ['zh-CN', 'es-MX', 'hi-IN']) {
   test.describe(locale, () => {
     test.use({ locale })

@@ -42,6 +42,8 @@ interface BottomSheetProps {
   hasUnsavedChanges?: boolean
   /** The sheet takes the full height, and `children` bring their own list and gutter. */
   isFullHeight?: boolean
+  /** Limits `isFullHeight` on a tall screen. */
+  maxHeight?: number
   /** Stays visible below the scrolling content and above the keyboard. */
   footer?: ReactNode
   children: ReactNode
@@ -75,6 +77,7 @@ function SheetSurface({
   onClose,
   hasUnsavedChanges,
   isFullHeight,
+  maxHeight,
   footer,
   children,
 }: BottomSheetProps) {
@@ -130,7 +133,7 @@ function SheetSurface({
           onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
           style={[
             styles.sheet,
-            isFullHeight && styles.fill,
+            isFullHeight && [styles.fill, { maxHeight }],
             { paddingBottom: Math.max(bottomInset + spacing.xs, spacing.xl) },
             motionStyle,
           ]}

@@ -65,3 +65,19 @@ export function useConfirmDiscard(): () => Promise<boolean> {
       cancelLabel: t('discard.cancel'),
     })
 }
+
+export function useConfirmDeletion(): (
+  title: string,
+  message: string
+) => Promise<boolean> {
+  const { t } = useTranslation()
+  const confirm = useConfirm()
+  return (title, message) =>
+    confirm({
+      icon: 'trash-2',
+      tone: 'danger',
+      title,
+      message,
+      confirmLabel: t('delete'),
+    })
+}

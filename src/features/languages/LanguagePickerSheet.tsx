@@ -1,15 +1,17 @@
-import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
-import { BottomSheet, EmptyState, GroupLabel, SearchBar } from '@/components'
+import { PickerSheet } from '@/components'
+import type { PickerOption } from '@/components'
 import { useAccount } from '@/services/hooks'
-import { spacing } from '@/theme'
 
-import { LanguageRow } from './LanguageRow'
-import { filterLanguages, findLanguage, listLanguages } from './languages'
+import {
+  filterLanguages,
+  findLanguage,
+  getLanguageName,
+  listLanguages,
+} from './languages'
 import type { Language } from './languages'
 import { selectRecentLanguageTags } from './recentLanguages'
 
@@ -20,90 +22,50 @@ interface LanguagePickerSheetProps {
   onClose(): void
 }
 
-export function LanguagePickerSheet(
-  props: LanguagePickerSheetProps
-): ReactElement {
-  const { t } = useTranslation('languages')
+export function LanguagePickerSheet({
+  selectedTag,
+  ...props
+}: LanguagePickerSheetProps): ReactElement {
+  const { t, i18n } = useTranslation('languages')
   const { database } = useAccount()
+  const languages = useMemo(() => listLanguages(i18n.language), [i18n.language])
   // Computed once, so that rows do not move under the user's finger.
   const [recentTags] = useState(() =>
-    selectRecentLanguageTags(database.store.getState(), props.selectedTag)
+    selectRecentLanguageTags(database.store.getState(), selectedTag)
   )
-  return (
-    <BottomSheet title={t('title')} isFullHeight onClose={props.onClose}>
-      <LanguageList {...props} recentTags={recentTags} />
-    </BottomSheet>
-  )
-}
 
-/** A string is a group's label. */
-type ListItem = Language | string
-
-function LanguageList({
-  selectedTag,
-  recentTags,
-  onSelect,
-  onClose,
-}: LanguagePickerSheetProps & { recentTags: string[] }) {
-  const { t, i18n } = useTranslation('languages')
-  const [query, setQuery] = useState('')
-  const languages = useMemo(() => listLanguages(i18n.language), [i18n.language])
-  const items: ListItem[] = query.trim()
-    ? filterLanguages(languages, query)
-    : [
-        t('recent'),
-        ...recentTags.flatMap((tag) => findLanguage(tag) ?? []),
-        t('all'),
-        ...languages.filter(({ tag }) => !recentTags.includes(tag)),
-      ]
-
-  function renderItem({ item, index }: { item: ListItem; index: number }) {
-    if (typeof item === 'string') {
-      return <GroupLabel title={item} />
+  function createOption({ tag, nativeName }: Language): PickerOption<string> {
+    const name = getLanguageName(tag, i18n.language)
+    return {
+      value: tag,
+      label: nativeName,
+      detail: name,
+      'aria-label': [...new Set([name, nativeName])].join(', '),
     }
-    return (
-      <LanguageRow
-        language={item}
-        isSelected={item.tag === selectedTag}
-        hasDivider={typeof items[index - 1] === 'object'}
-        onPress={() => {
-          onSelect(item.tag)
-          onClose()
-        }}
-      />
-    )
+  }
+
+  function listItems(query: string) {
+    if (query) return filterLanguages(languages, query).map(createOption)
+    return [
+      t('recent'),
+      ...recentTags.flatMap((tag) => findLanguage(tag) ?? []).map(createOption),
+      t('all'),
+      ...languages
+        .filter(({ tag }) => !recentTags.includes(tag))
+        .map(createOption),
+    ]
   }
 
   return (
-    <>
-      <SearchBar
-        placeholder={t('search')}
-        value={query}
-        onChangeText={setQuery}
-        style={styles.searchBar}
-      />
-      <FlashList
-        // A new query starts at the top of its results.
-        key={query}
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={(item) => (typeof item === 'string' ? item : item.tag)}
-        getItemType={(item) => typeof item}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search-x"
-            title={t('empty.title')}
-            message={t('empty.message')}
-          />
-        }
-      />
-    </>
+    <PickerSheet
+      {...props}
+      title={t('title')}
+      searchPlaceholder={t('search')}
+      emptyTitle={t('empty.title')}
+      emptyMessage={t('empty.message')}
+      labelMinWidth="42%"
+      listItems={listItems}
+      selectedValue={selectedTag}
+    />
   )
 }
-
-const styles = StyleSheet.create({
-  searchBar: { marginHorizontal: spacing.gutter },
-  list: { paddingHorizontal: spacing.gutter },
-})

@@ -5,9 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 
-import { Text, useIsKeyboardVisible } from '@/components'
-import { Dialog } from '@/components/overlay/Dialog'
-import { Portal } from '@/components/overlay/Portal'
+import { Dialog, Portal, useIsKeyboardVisible } from '@/components'
 import {
   useRecordingController,
   useRecordingState,
@@ -19,6 +17,7 @@ import { LevelMeter } from './LevelMeter'
 import { PhasePill } from './PhasePill'
 import { RecordingControls } from './RecordingControls'
 import { DurationBar, RecordingTimer } from './RecordingTimer'
+import { TopicPrompts } from './TopicPrompts'
 
 const MIN_REGULAR_HEIGHT = 720
 
@@ -61,24 +60,7 @@ export function ActiveRecording({
           )}
           <DurationBar />
         </View>
-        {!isKeyboardVisible && (
-          <View
-            accessible
-            style={[styles.prompts, !isCompact && styles.regularPrompts]}
-          >
-            <Text variant="caption" tone="muted" isCentered>
-              {t('prompts.title')}
-            </Text>
-            <Text
-              variant={isCompact ? 'caption' : 'label'}
-              weight="medium"
-              tone="muted"
-              isCentered
-            >
-              {t('prompts.topics')}
-            </Text>
-          </View>
-        )}
+        {!isKeyboardVisible && <TopicPrompts isCompact={isCompact} />}
       </ScrollView>
       <DetailFields />
       <RecordingControls
@@ -113,6 +95,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   compactGauges: { gap: spacing.md, paddingVertical: spacing.xs },
-  prompts: { gap: spacing.xs, paddingTop: spacing.xs },
-  regularPrompts: { flexGrow: 2 },
 })

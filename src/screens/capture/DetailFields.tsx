@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
   },
   field: { flex: 1 },
-  language: { borderRadius: radii.field },
+  language: { maxWidth: '48%', borderRadius: radii.field },
 })

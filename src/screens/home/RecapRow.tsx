@@ -3,6 +3,7 @@ import { memo } from 'react'
 import { View } from 'react-native'
 
 import { Text, Touchable } from '@/components'
+import { ContextLine } from '@/features/recaps/components/ContextLine'
 import { HighlightChip } from '@/features/recaps/components/HighlightChip'
 import { StatusBadge } from '@/features/recaps/components/StatusBadge'
 import { selectKeyHighlights } from '@/features/recaps/highlights'
@@ -44,28 +45,11 @@ export const RecapRow = memo(function RecapRow({
           </Text>
         </View>
         <View style={styles.line}>
-          <View style={[styles.filling, styles.context]}>
-            {recap.event !== null && (
-              <Text
-                variant="callout"
-                tone="muted"
-                numberOfLines={1}
-                style={styles.event}
-              >
-                {recap.event}
-              </Text>
-            )}
-            <Text
-              variant="callout"
-              tone="muted"
-              numberOfLines={1}
-              style={styles.time}
-            >
-              {recap.event === null
-                ? getTime(recap)
-                : `\u00a0· ${getTime(recap)}`}
-            </Text>
-          </View>
+          <ContextLine
+            location={recap.event}
+            time={getTime(recap)}
+            style={styles.filling}
+          />
           <StatusBadge status={recap.status} />
         </View>
         {highlights.length > 0 && (
@@ -87,9 +71,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { gap: spacing.xxs, paddingVertical: spacing.lg },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   filling: { flex: 1 },
-  context: { flexDirection: 'row' },
-  event: { flexShrink: 1 },
-  time: { flexShrink: 0 },
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',

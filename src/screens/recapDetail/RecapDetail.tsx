@@ -63,6 +63,8 @@ export function RecapDetail({
   const bottomInset = useBottomInset()
   const overhang =
     recap.status === 'failed' ? 0 : Math.max(bottomInset, spacing.md)
+  // No text shows below the panel, where it could not be read.
+  const scrollOverhang = hasPanel ? 0 : overhang
   const dockOffset = hasPanel ? ACTION_PANEL_CLEARANCE - spacing.xl : spacing.xs
 
   return (
@@ -79,7 +81,7 @@ export function RecapDetail({
           testID="recap-detail-scroll"
           scrollEventThrottle={16}
           onScroll={scroll.handleScroll}
-          style={{ marginBottom: -overhang }}
+          style={{ marginBottom: -scrollOverhang }}
           contentContainerStyle={styles.grow}
         >
           <View
@@ -89,7 +91,10 @@ export function RecapDetail({
               styles.content,
               {
                 paddingBottom:
-                  overhang + dockOffset + PLAYBACK_BAR_HEIGHT + spacing.xl,
+                  scrollOverhang +
+                  dockOffset +
+                  PLAYBACK_BAR_HEIGHT +
+                  spacing.xl,
               },
             ]}
           >
@@ -151,6 +156,7 @@ export function RecapDetail({
             recap={recap}
             playback={playback}
             bottomOffset={dockOffset}
+            coveredHeight={dockOffset + scrollOverhang}
           />
         )}
         {hasPanel && <NextBoothPanel recapId={recap.id} playback={playback} />}

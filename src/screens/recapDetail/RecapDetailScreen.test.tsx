@@ -1,62 +1,26 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { afterEach, describe, expect, it, vi } from 'vitest'
+import { describe, expect, it } from 'vitest'
 
-import type { RecapView } from '@/services/records'
-import {
-  buildActionItem,
-  buildHighlight,
-  buildNewRecap,
-  buildRecapView,
-} from '@test/builders'
+import { buildHighlight, buildNewRecap } from '@test/builders'
 import { buildFailure } from '@test/fakes'
-import type { TestAccount, TestAccountOptions } from '@test/openTestAccount'
-import { renderApp } from '@test/renderApp'
+import type { TestAccount } from '@test/openTestAccount'
+import {
+  ENGLISH_TEXT,
+  expectText,
+  HINDI_TEXT,
+  openRecap,
+  pressButton,
+  pressDialogButton,
+  RECAP_ID,
+  saveAndWaitForClose,
+  typeText,
+  UNVERIFIED,
+} from '@test/recapDetailHelpers'
 
-const RECAP_ID = 'lotus'
-const HINDI_TEXT = 'नीलम 28 डॉलर प्रति कैरेट।'
-const ENGLISH_TEXT = 'Blue sapphire at 28 dollars per carat.'
-const UNVERIFIED = {
-  text: 'Spinel',
-  amount: 18,
-  sourceQuote: null,
-  amountVerified: false,
-}
 const WITHOUT_RESULTS = {
   transcriptEnglish: null,
   highlights: [],
   actionItems: [],
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }))
-}
-
-async function pressDialogButton(name: string) {
-  // Dialog titles are questions.
-  await screen.findByRole('heading', { name: /\?$/ })
-  await fireEvent.press(screen.getByRole('button', { name }))
-}
-
-async function typeText(label: string, text: string) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text)
-}
-
-async function openRecap(
-  overrides: Partial<RecapView> = {},
-  options: TestAccountOptions = {}
-) {
-  const recap = buildRecapView({
-    id: RECAP_ID,
-    language: 'hi',
-    transcriptOriginal: HINDI_TEXT,
-    highlights: [buildHighlight()],
-    actionItems: [buildActionItem()],
-    ...overrides,
-  })
-  const app = await renderApp({ recaps: [recap], ...options })
-  await pressButton(/^Lotus Gems/)
-  const loadRecap = async () => (await app.loadRecords()).recaps.get(RECAP_ID)
-  return { ...app, loadRecap }
 }
 
 async function createUnsentRecap({ account, device }: TestAccount) {
@@ -64,21 +28,6 @@ async function createUnsentRecap({ account, device }: TestAccount) {
   device.disk.writeFile(path)
   await account.database.createRecap(buildNewRecap({ id: RECAP_ID }), path)
 }
-
-async function expectText(text: string | RegExp) {
-  expect(await screen.findByText(text)).toBeOnTheScreen()
-}
-
-async function saveAndWaitForClose() {
-  await pressButton('Save')
-  await waitFor(() =>
-    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull()
-  )
-}
-
-afterEach(() => {
-  vi.useRealTimers()
-})
 
 describe('a ready recap', () => {
   it('shows both transcripts', async () => {
@@ -236,161 +185,6 @@ describe('the player', () => {
   })
 })
 
-describe('highlights', () => {
-  async function editPrice() {
-    await pressButton('Edit highlights')
-    await pressButton('$28 / carat, Blue sapphire')
-  }
-
-  it('saves an amount with a decimal comma and another currency', async () => {
-    const { loadRecap } = await openRecap()
-    await editPrice()
-
-    await typeText('Amount', '2,50')
-    await pressButton('Currency, USD')
-    await fireEvent.press(
-      await screen.findByRole('radio', { name: 'EUR, Euro' })
-    )
-    await saveAndWaitForClose()
-
-    expect((await loadRecap())?.highlights).toMatchObject([
-      { amount: 2.5, currency: 'EUR' },
-    ])
-  })
-
-  it('asks which reading of an ambiguous amount is meant', async () => {
-    await openRecap()
-    await editPrice()
-
-    await typeText('Amount', '1.250')
-    await pressButton('Save')
-
-    await expectText('That could be 1250 or 1.25. Type the one you mean.')
-  })
-
-  it('clears the warning of an unverified price that is saved unchanged', async () => {
-    await openRecap({ highlights: [buildHighlight(UNVERIFIED)] })
-    await pressButton('$18 / carat, needs a check, Spinel')
-
-    await saveAndWaitForClose()
-
-    expect(
-      screen.getByRole('button', { name: '$18 / carat, Spinel' })
-    ).toBeOnTheScreen()
-  })
-
-  it('adds an MOQ without the currency of the prices', async () => {
-    await openRecap()
-    await pressButton('Edit highlights')
-    await pressButton('Add highlight')
-
-    await fireEvent.press(await screen.findByRole('radio', { name: 'MOQ' }))
-    await typeText('Amount', '1 200')
-    await typeText('Unit', 'box')
-    await saveAndWaitForClose()
-
-    expect(
-      screen.getByRole('button', { name: 'MOQ 1,200 boxes' })
-    ).toBeOnTheScreen()
-  })
-
-  it('deletes a highlight after confirmation', async () => {
-    await openRecap()
-    await editPrice()
-
-    await pressButton('Delete')
-    await pressDialogButton('Delete')
-
-    await expectText('No prices or products came up in this recap.')
-  })
-
-  it('asks before discarding typed changes', async () => {
-    await openRecap()
-    await editPrice()
-    await typeText('Amount', '26')
-
-    await pressButton('Close')
-
-    await expectText('Discard your changes?')
-  })
-})
-
-describe('action items', () => {
-  it('ticks an item', async () => {
-    await openRecap()
-
-    await fireEvent.press(
-      await screen.findByRole('checkbox', { name: 'Ask for samples' })
-    )
-
-    await expectText('All done')
-  })
-
-  it('adds an item with a due hint', async () => {
-    const { loadRecap } = await openRecap({ actionItems: [] })
-    await pressButton('Add action item')
-
-    await typeText('What to do', 'Send the size list')
-    await typeText('When', 'by Friday')
-    await saveAndWaitForClose()
-
-    expect((await loadRecap())?.actionItems).toMatchObject([
-      { text: 'Send the size list', dueHint: 'by Friday', done: false },
-    ])
-  })
-
-  it('keeps a half-typed item when a re-run starts', async () => {
-    const { api } = await openRecap(
-      { highlights: [], actionItems: [] },
-      { isOnline: true }
-    )
-    await pressButton('Add action item')
-    await typeText('What to do', 'Send the')
-
-    await act(() =>
-      api.publish({ recaps: [{ id: RECAP_ID, status: 'extracting' }] })
-    )
-    await screen.findByText('Step 4 of 4', { includeHiddenElements: true })
-
-    expect(screen.getByLabelText('What to do')).toHaveDisplayValue('Send the')
-  })
-
-  it('deletes an item after confirmation', async () => {
-    await openRecap()
-    await pressButton('Edit: Ask for samples')
-
-    await pressButton('Delete')
-    await pressDialogButton('Delete')
-
-    await waitFor(() =>
-      expect(
-        screen.queryByRole('checkbox', { includeHiddenElements: true })
-      ).toBeNull()
-    )
-  })
-
-  it.each([
-    ['by Friday', '2026-04-16', 'Tomorrow'],
-    ['by Friday', '2026-04-17', 'Today'],
-    ['by Friday', '2026-04-20', 'Overdue · Fri 17 Apr'],
-    ['before Diwali', '2026-04-20', 'Before Diwali'],
-  ])('shows the hint %j on %s as %j', async (dueHint, today, expected) => {
-    vi.useFakeTimers({
-      toFake: ['Date'],
-      now: new Date(`${today}T12:00`),
-      shouldAdvanceTime: true,
-    })
-
-    await openRecap({ actionItems: [buildActionItem({ dueHint })] })
-
-    expect(
-      await screen.findByRole('checkbox', {
-        name: `Ask for samples, ${expected}`,
-      })
-    ).toBeOnTheScreen()
-  })
-})
-
 describe('processing', () => {
   it('shows the original while it is being translated', async () => {
     await openRecap(
@@ -459,49 +253,5 @@ describe('processing', () => {
 
     await expectText(/If you didn’t speak Thai/)
     expect((await loadRecap())?.language).toBe('th')
-  })
-})
-
-describe('the transcript editor', () => {
-  it('saves the edited text', async () => {
-    const { loadRecap } = await openRecap()
-    await pressButton('Edit English')
-
-    await typeText('English text', 'Sapphire at 26 dollars.\n')
-    await saveAndWaitForClose()
-
-    expect((await loadRecap())?.transcriptEnglish).toBe(
-      'Sapphire at 26 dollars.'
-    )
-  })
-
-  it('saves nothing if the user declines to replace edited English text', async () => {
-    const { loadRecap } = await openRecap({ transcriptEnglishEdited: true })
-    await pressButton('Edit Hindi')
-    await typeText('Hindi text', 'नीलम 26 डॉलर।')
-
-    await pressButton('Save')
-    await pressDialogButton('Cancel')
-
-    expect((await loadRecap())?.transcriptOriginal).toBe(HINDI_TEXT)
-  })
-
-  it('names the limit of a text that is too long', async () => {
-    await openRecap()
-    await pressButton('Edit English')
-
-    await typeText('English text', 'a'.repeat(20_001))
-
-    await expectText('This has 20,001 characters. Shorten it to 20,000.')
-  })
-
-  it('asks before discarding typed changes', async () => {
-    await openRecap()
-    await pressButton('Edit English')
-    await typeText('English text', 'Unsaved text')
-
-    await pressButton('Close')
-
-    await expectText('Discard your changes?')
   })
 })

@@ -68,6 +68,7 @@ export function SettingsScreen(): ReactElement {
             icon="mail"
             title={t('defaultRecipient.title')}
             subtitle={settings.defaultRecipient ?? t('notSet')}
+            isSubtitleTruncated
             hasChevron
             onPress={() => setOpenSheet('recipient')}
           />
@@ -91,6 +92,7 @@ export function SettingsScreen(): ReactElement {
             icon={signOut.isPending ? 'loader-circle' : 'log-out'}
             title={t('signOut.action')}
             subtitle={user.email}
+            isSubtitleTruncated
             onPress={signOut.run}
           />
           <ListRow

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native'
 import { isToday } from 'date-fns'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import { ListRow, TextButton, useAnnouncement } from '@/components'
 import type { IconName } from '@/components'
@@ -14,6 +15,7 @@ import type { SyncStatus } from '@/features/settings/syncStatus'
 import { useManualSync } from '@/features/settings/useAccountActions'
 import { useFailureText, useFormatters } from '@/i18n'
 import { useRecords, useSyncState } from '@/services/hooks'
+import { spacing } from '@/theme'
 
 const ICONS: Record<SyncStatus['kind'], IconName> = {
   synced: 'cloud-check',
@@ -74,7 +76,11 @@ export function SyncStatusRow(): ReactElement {
         label={t('sync.action')}
         isLoading={manualSync.isPending}
         onPress={manualSync.run}
+        style={styles.action}
       />
     </ListRow>
   )
 }
+
+// The touch target extends into the row's padding.
+const styles = StyleSheet.create({ action: { marginVertical: -spacing.md } })

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 import Animated, { FadeIn } from 'react-native-reanimated'
 
 import { useToastClearance } from '@/components'
@@ -11,12 +12,15 @@ interface DockedPlaybackBarProps {
   recap: RecapView
   playback: Playback
   bottomOffset: number
+  /** The height of the scrolling content below the bar, which is hidden. */
+  coveredHeight: number
 }
 
 export function DockedPlaybackBar({
   recap,
   playback,
   bottomOffset,
+  coveredHeight,
 }: DockedPlaybackBarProps): ReactElement {
   const styles = useStyles()
   const handleLayout = useToastClearance()
@@ -27,12 +31,20 @@ export function DockedPlaybackBar({
       onLayout={handleLayout}
       style={[styles.dock, { bottom: bottomOffset }]}
     >
+      <View style={[styles.backdrop, { bottom: -coveredHeight }]} />
       <PlaybackBar recap={recap} playback={playback} style={styles.bar} />
     </Animated.View>
   )
 }
 
-const useStyles = createThemedStyles(({ shadow }) => ({
+const useStyles = createThemedStyles(({ colors, shadow }) => ({
   dock: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
+  backdrop: {
+    position: 'absolute',
+    top: '50%',
+    left: -spacing.gutter,
+    right: -spacing.gutter,
+    backgroundColor: colors.bg.base,
+  },
   bar: { boxShadow: shadow },
 }))

@@ -139,7 +139,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     flexShrink: 1,
     alignItems: 'baseline',
-    columnGap: spacing.xs,
+    columnGap: spacing.sm,
   },
   shrinking: { flexShrink: 1 },
   longAmount: { fontSize: typography.title.fontSize },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { IconButton, NavBar, useConfirm, useToast } from '@/components'
+import { IconButton, NavBar, useConfirmDeletion, useToast } from '@/components'
 import { getEnglishField } from '@/features/recaps/processing'
 import { buildShareText } from '@/features/recaps/shareText'
 import { useLocalWrite } from '@/features/recaps/useLocalWrite'
@@ -23,7 +23,7 @@ export function RecapNavBar({
   const { externalApps } = useDevice()
   const { database } = useAccount()
   const awaitWrite = useLocalWrite()
-  const confirm = useConfirm()
+  const confirmDeletion = useConfirmDeletion()
   const showToast = useToast()
 
   function shareRecap() {
@@ -33,13 +33,10 @@ export function RecapNavBar({
   }
 
   async function deleteRecap() {
-    const isConfirmed = await confirm({
-      icon: 'trash-2',
-      tone: 'danger',
-      title: t('deletion.title'),
-      message: t('deletion.message'),
-      confirmLabel: t('delete', { ns: 'common' }),
-    })
+    const isConfirmed = await confirmDeletion(
+      t('deletion.title'),
+      t('deletion.message')
+    )
     if (isConfirmed) await awaitWrite(database.deleteRecap(recap.id))
   }
 

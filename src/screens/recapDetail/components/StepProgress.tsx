@@ -1,14 +1,12 @@
+import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useSafeAreaFrame } from 'react-native-safe-area-context'
 
-import { Pulse, Text } from '@/components'
+import { Pulse, Text, WrapDetector } from '@/components'
 import { PROCESSING_STEPS } from '@/features/recaps/processing'
 import type { StatusPhase } from '@/features/recaps/processing'
 import { createThemedStyles, radii, spacing } from '@/theme'
-
-const MIN_WIDTH_FOR_LABELS = 350
 
 interface StepProgressProps {
   completedStepCount: number
@@ -23,44 +21,62 @@ export function StepProgress({
 }: StepProgressProps): ReactElement {
   const { t } = useTranslation('recaps')
   const styles = useStyles()
-  const hasLabels = useSafeAreaFrame().width >= MIN_WIDTH_FOR_LABELS
+  const [areLabelsHidden, setAreLabelsHidden] = useState(false)
   const currentTone = phase === 'failed' ? 'warning' : 'accent'
+  const steps = PROCESSING_STEPS.map((name, index) => ({
+    name,
+    isCompleted: index < completedStepCount,
+    isCurrent: index === completedStepCount && phase !== 'queued',
+  }))
+
+  function renderLabel({
+    name,
+    isCompleted,
+    isCurrent,
+  }: (typeof steps)[number]) {
+    const inactiveTone = isCompleted ? 'default' : 'muted'
+    return (
+      <Text
+        key={name}
+        variant="tab"
+        weight={isCurrent ? 'semibold' : 'medium'}
+        tone={isCurrent ? currentTone : inactiveTone}
+        numberOfLines={1}
+      >
+        {t(`status.${name}`)}
+      </Text>
+    )
+  }
 
   return (
-    <View aria-hidden style={styles.steps}>
-      {PROCESSING_STEPS.map((step, index) => {
-        const isCompleted = index < completedStepCount
-        const isCurrent = index === completedStepCount && phase !== 'queued'
-        const inactiveTone = isCompleted ? 'default' : 'muted'
-        return (
-          <View key={step} style={styles.step}>
+    <View aria-hidden>
+      <WrapDetector
+        onChange={setAreLabelsHidden}
+        style={styles.steps}
+        itemStyle={styles.step}
+      >
+        {steps.map(renderLabel)}
+      </WrapDetector>
+      <View style={styles.steps}>
+        {steps.map((step) => (
+          <View key={step.name} style={styles.step}>
             <View
               style={[
                 styles.track,
                 phase === 'queued' && styles.queuedTrack,
-                isCompleted &&
+                step.isCompleted &&
                   (phase === 'running' ? styles.active : styles.stopped),
-                isCurrent && phase === 'failed' && styles.failed,
+                step.isCurrent && phase === 'failed' && styles.failed,
               ]}
             >
-              {isCurrent && phase === 'running' && (
+              {step.isCurrent && phase === 'running' && (
                 <Pulse style={[styles.partial, styles.active]} />
               )}
             </View>
-            {hasLabels && (
-              <Text
-                variant="tab"
-                weight={isCurrent ? 'semibold' : 'medium'}
-                tone={isCurrent ? currentTone : inactiveTone}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1}
-              >
-                {t(`status.${step}`)}
-              </Text>
-            )}
+            {!areLabelsHidden && renderLabel(step)}
           </View>
-        )
-      })}
+        ))}
+      </View>
     </View>
   )
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { ActionItem } from '@/api/generated'
-import { BottomSheet, TextField } from '@/components'
+import { TextField } from '@/components'
 import type { InputHandle } from '@/components'
 import { resolveDueDayKey } from '@/features/recaps/dueDate'
 import {
@@ -17,7 +17,7 @@ import { useAccount } from '@/services/hooks'
 import type { RecapView } from '@/services/records'
 
 import { useCloseAfterWrite } from '../hooks/useCloseAfterWrite'
-import { ItemSheetActions } from './ItemSheetActions'
+import { ItemSheet } from './ItemSheet'
 
 interface ActionItemSheetProps {
   recap: RecapView
@@ -48,7 +48,7 @@ export function ActionItemSheet({
         text: normalizeShortText(values.text) ?? '',
         dueHint: normalizeShortText(values.dueHint),
       }
-      return closeAfter(
+      return closeAfter(() =>
         item
           ? database.updateActionItem(
               item.id,
@@ -70,22 +70,16 @@ export function ActionItemSheet({
   }
 
   return (
-    <BottomSheet
+    <ItemSheet
       title={t(item ? 'actionItems.edit' : 'actionItems.add')}
-      hasUnsavedChanges={form.dirty}
+      form={form}
       onClose={onClose}
-      footer={
-        <ItemSheetActions
-          isSaving={form.isSubmitting}
-          onSave={form.submitForm}
-          deletion={
-            item && {
-              title: t('actionItems.deleteTitle'),
-              itemLabel: item.text,
-              onConfirm: () => closeAfter(database.deleteActionItem(item.id)),
-            }
-          }
-        />
+      deletion={
+        item && {
+          title: t('actionItems.deleteTitle'),
+          itemLabel: item.text,
+          onConfirm: () => closeAfter(() => database.deleteActionItem(item.id)),
+        }
       }
     >
       <TextField
@@ -110,6 +104,6 @@ export function ActionItemSheet({
         onChangeText={form.handleChange('dueHint')}
         onSubmitEditing={form.submitForm}
       />
-    </BottomSheet>
+    </ItemSheet>
   )
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { Highlight, HighlightKind } from '@/api/generated'
-import { BottomSheet, FieldMessage, TextField } from '@/components'
+import { FieldMessage, TextField } from '@/components'
 import {
   createHighlightFields,
   createHighlightFormValues,
@@ -24,7 +24,7 @@ import { spacing } from '@/theme'
 import { useCloseAfterWrite } from '../hooks/useCloseAfterWrite'
 import { CurrencySheet } from './CurrencySheet'
 import { HighlightEvidence } from './HighlightEvidence'
-import { ItemSheetActions } from './ItemSheetActions'
+import { ItemSheet } from './ItemSheet'
 import { KindSelector } from './KindSelector'
 import { SelectField } from './SelectField'
 
@@ -66,7 +66,7 @@ export function HighlightSheet({
       // Highlights are stored in English, whatever the interface language.
       const defaultText = t(`kind.${values.kind}`, { ns: 'recaps', lng: 'en' })
       const fields = createHighlightFields(values, defaultText, locale)
-      return closeAfter(
+      return closeAfter(() =>
         highlight
           ? database.updateHighlight(
               highlight.id,
@@ -88,23 +88,17 @@ export function HighlightSheet({
 
   return (
     <>
-      <BottomSheet
+      <ItemSheet
         title={t(highlight ? 'highlightForm.title' : 'highlights.add')}
-        hasUnsavedChanges={form.dirty}
+        form={form}
         onClose={onClose}
-        footer={
-          <ItemSheetActions
-            isSaving={form.isSubmitting}
-            onSave={form.submitForm}
-            deletion={
-              highlight && {
-                title: t('highlightForm.deleteTitle'),
-                itemLabel: getHighlightValue(highlight),
-                onConfirm: () =>
-                  closeAfter(database.deleteHighlight(highlight.id)),
-              }
-            }
-          />
+        deletion={
+          highlight && {
+            title: t('highlightForm.deleteTitle'),
+            itemLabel: getHighlightValue(highlight),
+            onConfirm: () =>
+              closeAfter(() => database.deleteHighlight(highlight.id)),
+          }
         }
       >
         <KindSelector value={values.kind} onChange={changeKind} />
@@ -122,6 +116,7 @@ export function HighlightSheet({
                 inputMode="decimal"
                 selectTextOnFocus
                 value={values.amount}
+                isInvalid={!!errors.amount}
                 onChangeText={form.handleChange('amount')}
                 style={styles.textField}
               />
@@ -136,6 +131,7 @@ export function HighlightSheet({
                 autoCapitalize="none"
                 returnKeyType="done"
                 value={values.unit}
+                isInvalid={!!errors.unit}
                 onChangeText={form.handleChange('unit')}
                 onSubmitEditing={form.submitForm}
                 style={styles.textField}
@@ -152,7 +148,7 @@ export function HighlightSheet({
             playback={playback}
           />
         )}
-      </BottomSheet>
+      </ItemSheet>
       {isPickingCurrency && (
         <CurrencySheet
           selectedCode={values.currency}

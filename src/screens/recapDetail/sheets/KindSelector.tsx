@@ -1,16 +1,13 @@
+import { Fragment, useState } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { PixelRatio, View } from 'react-native'
-import { useSafeAreaFrame } from 'react-native-safe-area-context'
+import { View } from 'react-native'
 
 import type { HighlightKind } from '@/api/generated'
-import { Icon, Text, Touchable } from '@/components'
+import { Icon, Text, Touchable, WrapDetector } from '@/components'
 import { KIND_ICONS } from '@/features/recaps/components/highlightAppearance'
 import { HIGHLIGHT_KINDS } from '@/features/recaps/highlights'
 import { createThemedStyles, MIN_TARGET_SIZE, radii, spacing } from '@/theme'
-
-/** At the default text size. */
-const MIN_WIDTH_FOR_ONE_ROW = 370
 
 interface KindSelectorProps {
   value: HighlightKind
@@ -23,25 +20,12 @@ export function KindSelector({
 }: KindSelectorProps): ReactElement {
   const { t } = useTranslation('recaps')
   const styles = useStyles()
-  const isNarrow =
-    useSafeAreaFrame().width < MIN_WIDTH_FOR_ONE_ROW * PixelRatio.getFontScale()
+  const [hasTwoRows, setHasTwoRows] = useState(false)
 
-  function renderSegment(kind: HighlightKind) {
+  function renderLabel(kind: HighlightKind) {
     const isSelected = kind === value
     return (
-      <Touchable
-        key={kind}
-        role="radio"
-        aria-label={t(`kind.${kind}`)}
-        aria-checked={isSelected}
-        hasSelectionHaptic
-        onPress={() => onChange(kind)}
-        style={[
-          styles.segment,
-          isNarrow && styles.halfRow,
-          isSelected && styles.selectedSegment,
-        ]}
-      >
+      <Fragment key={kind}>
         <Icon
           name={KIND_ICONS[kind]}
           size={16}
@@ -54,7 +38,7 @@ export function KindSelector({
         >
           {t(`kind.${kind}`)}
         </Text>
-      </Touchable>
+      </Fragment>
     )
   }
 
@@ -64,7 +48,30 @@ export function KindSelector({
       aria-label={t('highlightForm.kind', { ns: 'recapDetail' })}
       style={styles.selector}
     >
-      {HIGHLIGHT_KINDS.map(renderSegment)}
+      <WrapDetector
+        onChange={setHasTwoRows}
+        style={styles.measuringRow}
+        itemStyle={styles.segment}
+      >
+        {HIGHLIGHT_KINDS.map(renderLabel)}
+      </WrapDetector>
+      {HIGHLIGHT_KINDS.map((kind) => (
+        <Touchable
+          key={kind}
+          role="radio"
+          aria-label={t(`kind.${kind}`)}
+          aria-checked={kind === value}
+          hasSelectionHaptic
+          onPress={() => onChange(kind)}
+          style={[
+            styles.segment,
+            hasTwoRows && styles.halfRow,
+            kind === value && styles.selectedSegment,
+          ]}
+        >
+          {renderLabel(kind)}
+        </Touchable>
+      ))}
     </View>
   )
 }
@@ -77,6 +84,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.bg.muted,
   },
+  measuringRow: { marginHorizontal: spacing.xs },
   segment: {
     flexDirection: 'row',
     flexGrow: 1,

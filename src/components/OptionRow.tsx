@@ -1,32 +1,40 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { Icon, Text, Touchable } from '@/components'
 import { createThemedStyles, spacing } from '@/theme'
 
-import type { Language } from './languages'
-import { useLanguageName } from './useLanguageName'
+import { Icon } from './Icon'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
 
-interface LanguageRowProps {
-  language: Language
+interface OptionRowProps {
+  label: string
+  /** A second, muted name of the option. */
+  detail?: string
+  /** Aligns the details of a list in one column. */
+  labelMinWidth?: `${number}%`
+  'aria-label'?: string
   isSelected: boolean
-  hasDivider: boolean
+  hasDivider?: boolean
   onPress(): void
 }
 
-export function LanguageRow({
-  language,
+/** One choice of a single-choice list. */
+export function OptionRow({
+  label,
+  detail,
+  labelMinWidth,
+  'aria-label': accessibleLabel = label,
   isSelected,
-  hasDivider,
+  hasDivider = true,
   onPress,
-}: LanguageRowProps): ReactElement {
+}: OptionRowProps): ReactElement {
   const styles = useStyles()
-  const name = useLanguageName(language.tag)
   return (
     <Touchable
       role="radio"
+      aria-label={accessibleLabel}
       aria-checked={isSelected}
-      aria-label={[...new Set([name, language.nativeName])].join(', ')}
       feedback="fade"
       hasSelectionHaptic
       onPress={onPress}
@@ -34,14 +42,17 @@ export function LanguageRow({
     >
       <View style={styles.names}>
         <Text
-          variant="headline"
           weight={isSelected ? 'semibold' : 'medium'}
           tone={isSelected ? 'accent' : 'default'}
-          style={styles.nativeName}
+          style={[styles.name, { minWidth: labelMinWidth }]}
         >
-          {language.nativeName}
+          {label}
         </Text>
-        <Text tone={isSelected ? 'accent' : 'muted'}>{name}</Text>
+        {detail !== undefined && (
+          <Text tone={isSelected ? 'accent' : 'muted'} style={styles.name}>
+            {detail}
+          </Text>
+        )}
       </View>
       <View style={styles.check}>
         {isSelected && <Icon name="check" size={22} tone="accent" />}
@@ -56,7 +67,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 52,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
   divider: { borderTopWidth: 1, borderColor: colors.border.default },
   // Names that do not fit side by side stack.
@@ -67,6 +78,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     columnGap: spacing.lg,
   },
-  nativeName: { minWidth: '42%', lineHeight: 26 },
+  name: { maxWidth: '100%' },
   check: { width: 22 },
 }))
