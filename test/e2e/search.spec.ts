@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 
-import { buildActionItem, buildRecap } from '../builders'
+import { buildActionItem, buildHighlight, buildRecap } from '../builders'
 import { expect, test } from '../screenshots/support/fixtures'
 import { getButton } from './support/locators'
 import type { Phone } from './support/phone'
@@ -73,6 +73,29 @@ test('search does not report "Nothing matched." during the first sync', async ({
 
   await expect(page.getByLabel('Searching')).toBeVisible()
   await expect(page.getByText('Nothing matched.')).toBeHidden()
+})
+
+test('results follow fast typing on a slow phone', async ({
+  page,
+  openWithRecords,
+}) => {
+  const recaps = Array.from({ length: 30 }, () => buildRecap())
+  const highlights = recaps.map(({ id }, index) =>
+    buildHighlight({ recapId: id, amount: 30 + index })
+  )
+  await openWithRecords({ recaps, highlights })
+  await searchFor(page, '')
+  const devTools = await page.context().newCDPSession(page)
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 4 })
+
+  // Whether a keystroke arrives during a render depends on the delay between keys.
+  for (const delay of [0, 10, 20, 30]) {
+    await page.getByRole('searchbox').fill('sapphire')
+    await expect(getResults(page).nth(1)).toBeVisible()
+    await page.getByRole('searchbox').pressSequentially(' under 30', { delay })
+
+    await expect(getResults(page)).toHaveCount(1)
+  }
 })
 
 test('a recap deleted on another phone leaves the results', async ({

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useDeferredValue, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
@@ -30,9 +30,8 @@ export function SearchScreen(): ReactElement {
   const [event, setEvent] = useState<string | null>(null)
   const [dateFilter, setDateFilter] = useState<DateFilter | null>(null)
 
-  // Each keystroke shows at once; the results follow in a render that the next one can interrupt.
-  const searchedText = useDeferredValue(text)
-  const query = useMemo(() => parseQuery(searchedText), [searchedText])
+  // No useDeferredValue: FlashList mutates its layout during render, and crashes if interrupted.
+  const query = useMemo(() => parseQuery(text), [text])
   const filters = useMemo(
     () => ({ event, days: dateFilter?.days ?? null }),
     [event, dateFilter]
@@ -48,7 +47,7 @@ export function SearchScreen(): ReactElement {
   }
 
   function openRecap(recapId: string) {
-    addSearch(searchedText)
+    addSearch(text)
     Keyboard.dismiss()
     navigation.navigate('RecapDetail', { recapId })
   }
@@ -75,7 +74,7 @@ export function SearchScreen(): ReactElement {
     return (
       <NoResults
         conditions={query.conditions}
-        words={removeConditions(searchedText)}
+        words={removeConditions(text)}
         hasFilters={hasFilters}
         onSearch={setText}
         onClearFilters={clearFilters}
