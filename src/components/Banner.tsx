@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
   action: {
     alignSelf: 'flex-start',
     justifyContent: 'flex-start',
+    paddingVertical: spacing.lg,
     marginTop: -spacing.md,
     marginBottom: -spacing.lg,
   },

@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test'
 
+import spanishMessages from '@/i18n/locales/es/recording.json'
+import hindiMessages from '@/i18n/locales/hi/recording.json'
+import chineseMessages from '@/i18n/locales/zh/recording.json'
+
 import { buildRecap } from '../builders'
 import { expect, test } from './support/fixtures'
 
@@ -60,3 +64,24 @@ test('interruption, then a full disk', async ({ page, phone, capture }) => {
   await expect(page.getByText('Your phone is out of space')).toBeVisible()
   await capture('record-storage-full')
 })
+
+for (const [locale, messages] of [
+  ['zh-CN', chineseMessages],
+  ['hi-IN', hindiMessages],
+  ['es-MX', spanishMessages],
+] as const) {
+  test.describe(locale, () => {
+    test.use({ locale })
+
+    test('translated recording', async ({ page, phone, capture }) => {
+      await phone.setAirplaneMode(true)
+      await pressButton(page, messages.record)
+      await phone.advanceRecording(40)
+      await capture(`record-${locale}`)
+
+      await pressButton(page, messages.stop)
+      await expect(page.getByRole('slider')).toBeVisible()
+      await capture(`detail-queued-${locale}`)
+    })
+  })
+}
