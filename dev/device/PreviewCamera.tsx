@@ -31,8 +31,9 @@ export function PreviewCamera({
 
   const showStream = useEffectEvent((stream: MediaStream | null) => {
     if (!previewControls.phone.getState().hasCamera) return onUnavailable()
-    if (videoRef.current) videoRef.current.srcObject = stream
-    onReady()
+    // A stream is ready only once it has a frame to capture.
+    if (stream && videoRef.current) videoRef.current.srcObject = stream
+    else onReady()
   })
 
   useEffect(() => {
@@ -47,7 +48,15 @@ export function PreviewCamera({
     }
   }, [])
 
-  return <video ref={videoRef} autoPlay muted style={videoStyle} />
+  return (
+    <video
+      ref={videoRef}
+      autoPlay
+      muted
+      onLoadedData={onReady}
+      style={videoStyle}
+    />
+  )
 }
 
 const videoStyle: CSSProperties = {
